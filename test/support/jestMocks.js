@@ -12,3 +12,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+}));

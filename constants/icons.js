@@ -1,0 +1,64 @@
+// One import to an icon: the package's index would put several thousand of them in the bundle.
+import Activity01Icon from "@hugeicons/core-free-icons/Activity01Icon";
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
+import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
+import ArrowDataTransferHorizontalIcon from "@hugeicons/core-free-icons/ArrowDataTransferHorizontalIcon";
+import ArrowDown02Icon from "@hugeicons/core-free-icons/ArrowDown02Icon";
+import ArrowLeft02Icon from "@hugeicons/core-free-icons/ArrowLeft02Icon";
+import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
+import ArrowUp02Icon from "@hugeicons/core-free-icons/ArrowUp02Icon";
+import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
+import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
+import ClipboardIcon from "@hugeicons/core-free-icons/ClipboardIcon";
+import CommandIcon from "@hugeicons/core-free-icons/CommandIcon";
+import ComputerIcon from "@hugeicons/core-free-icons/ComputerIcon";
+import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
+import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
+import KeyboardIcon from "@hugeicons/core-free-icons/KeyboardIcon";
+import LaptopIcon from "@hugeicons/core-free-icons/LaptopIcon";
+import MirroringScreenIcon from "@hugeicons/core-free-icons/MirroringScreenIcon";
+import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
+import RefreshIcon from "@hugeicons/core-free-icons/RefreshIcon";
+import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
+import SmartPhone01Icon from "@hugeicons/core-free-icons/SmartPhone01Icon";
+import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
+import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
+import Touchpad01Icon from "@hugeicons/core-free-icons/Touchpad01Icon";
+import ViewIcon from "@hugeicons/core-free-icons/ViewIcon";
+import ViewOffSlashIcon from "@hugeicons/core-free-icons/ViewOffSlashIcon";
+import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon";
+import WifiOff01Icon from "@hugeicons/core-free-icons/WifiOff01Icon";
+
+export const ICONS = {
+  add: Add01Icon,
+  back: ArrowLeft02Icon,
+  check: Tick02Icon,
+  chevron: ArrowRight01Icon,
+  clipboard: ClipboardIcon,
+  close: Cancel01Icon,
+  command: CommandIcon,
+  delete: Delete02Icon,
+  display: ComputerIcon,
+  down: ArrowDown02Icon,
+  edit: PencilEdit02Icon,
+  error: AlertCircleIcon,
+  hide: ViewOffSlashIcon,
+  info: InformationCircleIcon,
+  keyboard: KeyboardIcon,
+  lock: SquareLock02Icon,
+  mac: LaptopIcon,
+  mirror: MirroringScreenIcon,
+  noNetwork: WifiOff01Icon,
+  phone: SmartPhone01Icon,
+  retry: RefreshIcon,
+  settings: Settings01Icon,
+  show: ViewIcon,
+  sound: VolumeHighIcon,
+  stats: Activity01Icon,
+  success: CheckmarkCircle02Icon,
+  swap: ArrowDataTransferHorizontalIcon,
+  trackpad: Touchpad01Icon,
+  up: ArrowUp02Icon,
+  warning: Alert02Icon,
+};

@@ -1,0 +1,47 @@
+import { create } from "zustand";
+import { deleteAllCredentials, deleteCredentials, storedMacs } from "@/src/services/storage";
+import { readMac } from "@/src/utils/macRecord";
+import { notSaved, reportFailure } from "./reportFailure";
+
+/** The saved Macs. A save shows at once; each action resolves to whether storage took it. */
+const useMacStore = create((set, get) => ({
+  macs: [],
+
+  async load() {
+    set({ macs: [...(await storedMacs.load()).values()] });
+  },
+
+  /** Adds the Mac, or replaces the one with its id. */
+  saveMac(fields) {
+    const mac = readMac(fields, fields.id);
+    set(({ macs }) => ({ macs: [...macs.filter(({ id }) => id !== mac.id), mac] }));
+    return reportFailure(storedMacs.put([[mac.id, mac]]), notSaved("this Mac"));
+  },
+
+  /** Does nothing for a Mac that is not saved. */
+  async updateMac(id, patch) {
+    const mac = get().macs.find((saved) => saved.id === id);
+    return mac ? get().saveMac({ ...mac, ...patch }) : false;
+  },
+
+  // The password goes first: a Mac that is still listed can be deleted again.
+  removeMac(id) {
+    const remove = async () => {
+      await deleteCredentials(id);
+      await storedMacs.remove([id]);
+      set(({ macs }) => ({ macs: macs.filter((mac) => mac.id !== id) }));
+    };
+    return reportFailure(remove(), "Couldn't delete this Mac. Try again.");
+  },
+
+  forgetAll() {
+    const forget = async () => {
+      await deleteAllCredentials();
+      await storedMacs.remove(await storedMacs.ids());
+      set({ macs: [] });
+    };
+    return reportFailure(forget(), "Couldn't forget the saved Macs. Try again.");
+  },
+}));
+
+export default useMacStore;
