@@ -82,6 +82,10 @@ const FAILURES = {
   ],
   endedByMac: ["The session was ended on the Mac.", "Connect again when you are ready."],
   connectionLost: ["The connection to the Mac was lost.", "Check the network and try again."],
+  bridgeLost: [
+    "The program that serves this page has stopped.",
+    "Start it again with npm start, then try again.",
+  ],
   malformed: [
     "The Mac sent something that this app can't read.",
     "Try again. If it keeps happening, run check-mac and report what it prints.",
