@@ -1,0 +1,28 @@
+import { LINK_EVENTS, LINK_METHODS } from "../../../src/protocol/linkInterface.js";
+import { MacLink } from "../../../src/protocol/MacLink.js";
+import { systemClock } from "../../../src/utils/clock.js";
+import { createNodePort } from "../../node-port/index.js";
+import { mirror } from "../Page.js";
+import { PageMedia } from "../PageMedia.js";
+
+/** One connection to a Mac, whose pictures and sound go to the page. */
+export function macLinkObject(page) {
+  const nodePort = createNodePort();
+  const media = new PageMedia(page, nodePort);
+  const link = new MacLink({ port: { ...nodePort, ...media.port }, clock: systemClock });
+
+  const mirrored = mirror(link, page, {
+    methods: LINK_METHODS,
+    events: LINK_EVENTS.filter((event) => event !== "sink"),
+  });
+  link.on("sink", ({ format }) =>
+    page.emit("sink", { format: { ...format, software: media.decodesHere(format) } }),
+  );
+  link.on("state", async (state) => {
+    if (state !== "ended" && state !== "failed") return;
+    await link.disconnect();
+    page.emit("left");
+  });
+
+  return { methods: { ...mirrored, ...media.methods }, dispose: () => link.disconnect() };
+}
