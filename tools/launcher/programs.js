@@ -5,13 +5,14 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = path.resolve(path.dirname(fileURLToPath(import.meta.url)), "../..");
 
-const SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
+export const SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
 /** Ends the command with an exit status, and a message unless a program has printed its own. */
 export class Stop extends Error {
-  constructor(message, status = 1) {
+  constructor(message, status = 1, interrupted = false) {
     super(message);
     this.status = status;
+    this.interrupted = interrupted;
   }
 }
 
@@ -33,11 +34,18 @@ export function findProgram(...names) {
 /** Runs a program to its end, passing signals on to it. Throws Stop unless it succeeds. */
 export function run(program, args, options = {}) {
   const child = spawn(program, args, { stdio: "inherit", ...options });
-  const pass = (signal) => child.kill(signal);
+  let interrupted = false;
+  const pass = (signal) => {
+    interrupted = true;
+    child.kill(signal);
+  };
   for (const signal of SIGNALS) process.on(signal, pass);
   return new Promise((resolve, reject) => {
     child.on("error", (error) => reject(new Stop(`Could not run ${program}: ${error.message}`)));
-    child.on("close", (status) => (status === 0 ? resolve() : reject(new Stop("", status || 1))));
+    child.on("close", (status) => {
+      if (status === 0) resolve();
+      else reject(new Stop("", status || 1, interrupted));
+    });
   }).finally(() => SIGNALS.forEach((signal) => process.off(signal, pass)));
 }
 
