@@ -18,6 +18,7 @@ import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleI
 import KeyboardIcon from "@hugeicons/core-free-icons/KeyboardIcon";
 import LaptopIcon from "@hugeicons/core-free-icons/LaptopIcon";
 import MirroringScreenIcon from "@hugeicons/core-free-icons/MirroringScreenIcon";
+import OptionIcon from "@hugeicons/core-free-icons/OptionIcon";
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
 import RefreshIcon from "@hugeicons/core-free-icons/RefreshIcon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
@@ -28,6 +29,7 @@ import Touchpad01Icon from "@hugeicons/core-free-icons/Touchpad01Icon";
 import ViewIcon from "@hugeicons/core-free-icons/ViewIcon";
 import ViewOffSlashIcon from "@hugeicons/core-free-icons/ViewOffSlashIcon";
 import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon";
+import Wifi01Icon from "@hugeicons/core-free-icons/Wifi01Icon";
 import WifiOff01Icon from "@hugeicons/core-free-icons/WifiOff01Icon";
 
 export const ICONS = {
@@ -49,12 +51,14 @@ export const ICONS = {
   lock: SquareLock02Icon,
   mac: LaptopIcon,
   mirror: MirroringScreenIcon,
+  network: Wifi01Icon,
   noNetwork: WifiOff01Icon,
   phone: SmartPhone01Icon,
   retry: RefreshIcon,
   settings: Settings01Icon,
   show: ViewIcon,
   sound: VolumeHighIcon,
+  standIn: OptionIcon,
   stats: Activity01Icon,
   success: CheckmarkCircle02Icon,
   swap: ArrowDataTransferHorizontalIcon,

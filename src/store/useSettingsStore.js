@@ -1,15 +1,7 @@
 import { create } from "zustand";
-import { DEFAULT_INPUT_SETTINGS } from "@/src/input/options";
 import { storedSettings } from "@/src/services/storage";
+import { DEFAULT_SETTINGS } from "@/src/services/storage/settingRecords";
 import { notSaved, reportFailure } from "./reportFailure";
-
-const DEFAULT_SETTINGS = {
-  defaultPresetId: null,
-  audioDefaultOn: true,
-  clipboardSync: true,
-  showStats: false,
-  ...DEFAULT_INPUT_SETTINGS,
-};
 
 const useSettingsStore = create((set) => ({
   ...DEFAULT_SETTINGS,

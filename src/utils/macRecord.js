@@ -1,3 +1,5 @@
+import { PRESETS } from "./presets.js";
+
 export const DEFAULT_PORT = 5900;
 export const MAX_NAME_LENGTH = 40;
 
@@ -8,6 +10,8 @@ const oneOf =
   (value) =>
     values.includes(value);
 
+export const isPresetId = oneOf(...PRESETS.map(({ id }) => id));
+
 export const isPort = (value) => Number.isInteger(value) && value >= 1 && value <= 65535;
 
 /** Each optional field of a saved Mac: what it may hold, and its value otherwise. */
@@ -17,7 +21,7 @@ const FIELDS = {
   serviceName: [isText, null],
   lastConnectedAt: [isText, null],
   rememberCredentials: [isFlag, false],
-  preferredPresetId: [oneOf("native", "larger", "retina"), null],
+  preferredPresetId: [isPresetId, null],
   hostKey: [isText, null],
   // Null until the user has been asked.
   displayMode: [oneOf("virtual", "mirror"), null],

@@ -5,12 +5,14 @@ import { readMac } from "@/src/utils/macRecord";
 import { Collection } from "./Collection";
 import { CredentialVault } from "./CredentialVault";
 import { secrets } from "./secrets";
+import { readSetting } from "./settingRecords";
+import { readShortcut } from "./shortcutRecords";
 
 export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });
 
 export const storedMacs = new Collection(AsyncStorage, "mac", readMac);
-export const storedSettings = new Collection(AsyncStorage, "setting", (value) => value);
-export const storedShortcuts = new Collection(AsyncStorage, "shortcut", (value) => value);
+export const storedSettings = new Collection(AsyncStorage, "setting", readSetting);
+export const storedShortcuts = new Collection(AsyncStorage, "shortcut", readShortcut);
 
 const vault = new CredentialVault(secrets);
 

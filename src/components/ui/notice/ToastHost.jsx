@@ -33,12 +33,12 @@ function Toast({ id, tone, message }) {
   const styles = useStyles();
   const dismiss = useToastStore((state) => state.dismiss);
   const remaining = useSharedValue(1);
-  const countdown = useAnimatedStyle(() => ({ transform: [{ scaleX: remaining.value }] }));
+  const countdown = useAnimatedStyle(() => ({ transform: [{ scaleX: remaining.get() }] }));
 
   useEffect(() => {
     // The line tells the time left, so it runs under reduced motion too.
     const timing = { duration: TOAST_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
-    remaining.value = withTiming(0, timing);
+    remaining.set(withTiming(0, timing));
     const timer = setTimeout(() => dismiss(id), TOAST_MS);
     return () => clearTimeout(timer);
   }, [dismiss, id, remaining]);

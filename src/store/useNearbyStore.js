@@ -1,0 +1,67 @@
+import { create } from "zustand";
+import {
+  createDiscovery,
+  ensureLocalNetworkAccess,
+  watchLocalNetwork,
+} from "@/src/services/discovery";
+import { systemClock, Timer } from "@/src/utils/clock";
+import { announcedAddresses, mergeAnnouncement } from "@/src/utils/macRows";
+
+// A busy network announces its Macs in a burst, and the list is drawn once for all of them.
+const BATCH_MS = 50;
+
+/** What the local network looks like: whether it can be used, and the Macs announced on it. */
+const useNearbyStore = create((set, get) => ({
+  online: true,
+  denied: false,
+  services: [],
+
+  /** Follows the network until the returned function is called. */
+  watch() {
+    const known = new Map();
+    const batch = new Timer(systemClock);
+    const publishSoon = () =>
+      batch.running || batch.start(BATCH_MS, () => set({ services: [...known.values()] }));
+
+    const discovery = createDiscovery();
+    discovery.on("found", (found) => {
+      const service = mergeAnnouncement(known.get(found.serviceName), found);
+      known.set(found.serviceName, { ...service, seenAt: systemClock.wall() });
+      publishSoon();
+    });
+    discovery.on("lost", ({ serviceName }) => known.delete(serviceName) && publishSoon());
+    discovery.on("status", (status) => set({ denied: status === "denied" }));
+    discovery.start();
+    const stopWatchingNetwork = watchLocalNetwork((online) => set({ online }));
+
+    return () => {
+      stopWatchingNetwork();
+      discovery.stop();
+      batch.stop();
+      set({ online: true, denied: false, services: [] });
+    };
+  },
+
+  /** Waits out the system's local-network prompt, and says whether the app may connect. */
+  async requestAccess() {
+    const { services, denied } = get();
+    const allowed = (services.length > 0 && !denied) || (await ensureLocalNetworkAccess());
+    set({ denied: !allowed });
+    return allowed;
+  },
+
+  /**
+   * A function that gives the addresses to try for a Mac, for each attempt of a session. Once the
+   * Mac has been announced its stored address is never used, even if the announcement lapses.
+   */
+  followAddresses(mac) {
+    let latest = mac.host;
+    return () => (latest = announcedAddresses(mac, get().services) ?? latest);
+  },
+
+  /** The account that the practice Mac is announced with. */
+  accountFor: (mac) =>
+    get().services.find(({ serviceName }) => serviceName === mac.serviceName)?.account,
+}));
+
+export default useNearbyStore;
