@@ -1,5 +1,5 @@
 import { useFonts } from "expo-font";
-import * as SplashScreen from "expo-splash-screen";
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { FONT_FILES } from "@/constants/typography";
 import { clearCredentialsOnFirstRun } from "@/src/services/storage";
@@ -9,7 +9,7 @@ import useNearbyStore from "@/src/store/useNearbyStore";
 import useSettingsStore from "@/src/store/useSettingsStore";
 import useShortcutStore from "@/src/store/useShortcutStore";
 
-SplashScreen.preventAutoHideAsync();
+preventAutoHideAsync();
 
 const loadStoredData = () =>
   Promise.all(
@@ -33,7 +33,7 @@ export default function useStartup() {
   }, []);
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (ready) hideSplash();
   }, [ready]);
 
   return ready;

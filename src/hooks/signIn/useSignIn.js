@@ -18,6 +18,11 @@ async function knownAttempt(mac) {
   return credentials && { credentials, remember: true };
 }
 
+function stopConnecting() {
+  const session = useSessionStore.getState();
+  if (isConnecting(session.state)) session.disconnect();
+}
+
 /**
  * Takes one Mac from a tap to a session. `phase` is "loading", "choosingDisplay", "connecting" or
  * "resting". `onKnownAccount(attempt)` is called when one starts without the form.
@@ -58,22 +63,21 @@ export default function useSignIn(mac, onKnownAccount) {
   function cancel() {
     attemptCount.current++;
     setStep({ name: "resting" });
-    const session = useSessionStore.getState();
-    if (isConnecting(session.state)) session.disconnect();
+    stopConnecting();
   }
 
-  const open = useEffectEvent(async () => {
-    const mine = ++attemptCount.current;
-    const session = useSessionStore.getState();
-    if (isConnecting(session.state)) session.disconnect();
-    session.dismissError();
-    const attempt = await knownAttempt(mac);
-    if (mine !== attemptCount.current) return;
+  const begin = useEffectEvent((attempt) => {
     if (!attempt) return setStep({ name: "resting" });
     onKnownAccount(attempt);
     start(attempt);
   });
-  useEffect(() => void open(), []);
+
+  useEffect(() => {
+    const mine = ++attemptCount.current;
+    stopConnecting();
+    useSessionStore.getState().dismissError();
+    knownAttempt(mac).then((attempt) => mine === attemptCount.current && begin(attempt));
+  }, [mac]);
 
   const phase = step.name === "resting" && connecting ? "connecting" : step.name;
   return { phase, start, chooseDisplay, cancel };
