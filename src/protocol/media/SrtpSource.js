@@ -1,0 +1,29 @@
+import { WINDOW } from "./ring.js";
+
+/** What is known of one SSRC. Only authenticated packets ever change it. */
+export class SrtpSource {
+  /** `rank` is the order in which sources first appeared. */
+  constructor(ssrc, rank, index) {
+    this.ssrc = ssrc;
+    this.rank = rank;
+    this.lowest = index;
+    this.highest = index;
+    this.received = 0;
+    this.seen = new Float64Array(WINDOW).fill(-1);
+  }
+
+  get missing() {
+    return this.highest - this.lowest + 1 - this.received;
+  }
+
+  /** Records a packet. False for a duplicate, or one too old to tell. */
+  admit(index) {
+    const cell = index & (WINDOW - 1);
+    if (index > this.highest) this.highest = index;
+    else if (index <= this.highest - WINDOW || this.seen[cell] === index) return false;
+    else if (index < this.lowest) this.lowest = index;
+    this.seen[cell] = index;
+    this.received++;
+    return true;
+  }
+}

@@ -1,0 +1,58 @@
+import { gatherBytes } from "./gather.js";
+import { SoftwareDecoder } from "./SoftwareDecoder.js";
+
+const MAX_BACKLOG = 50;
+
+/** An audio sink that emits "samples", and counts its queue as if they were played in real time. */
+export class SoftwareAudio extends SoftwareDecoder {
+  #config;
+  #clock;
+  #playsUntil = -Infinity;
+  #muted = false;
+
+  constructor(config, clock) {
+    super("aac");
+    this.#config = config;
+    this.#clock = clock;
+  }
+
+  submit(flow, first, count, time) {
+    if (this.backlog >= MAX_BACKLOG) return;
+    const { framesPerPacket, sampleRate } = this.#config;
+    const startsAt = Math.max(this.#playsUntil, this.#clock.now());
+    this.#playsUntil = startsAt + (1000 * framesPerPacket) / sampleRate;
+    if (!this.#muted) this.enqueue(gatherBytes(flow, first, count), time);
+  }
+
+  queuedMs() {
+    return Math.max(0, this.#playsUntil - this.#clock.now());
+  }
+
+  flush() {
+    super.flush();
+    this.#playsUntil = -Infinity;
+  }
+
+  setMuted(on) {
+    this.#muted = on;
+  }
+
+  configure(av, context) {
+    context.extraData = Buffer.from(this.#config.config);
+    // FFmpeg does not take these from an ELD configuration.
+    context.sampleRate = this.#config.sampleRate;
+    context.channelLayout = av.AV_CHANNEL_LAYOUT_STEREO;
+  }
+
+  present(av, frame) {
+    const count = frame.nbSamples;
+    const planes = frame.data;
+    const samples = new Float32Array(count * planes.length);
+    planes.forEach((bytes, channel) => {
+      const plane = new Float32Array(bytes.buffer, bytes.byteOffset, count);
+      for (let at = 0; at < count; at++) samples[at * planes.length + channel] = plane[at];
+    });
+    frame.free();
+    if (!this.#muted) this.emit("samples", samples);
+  }
+}
