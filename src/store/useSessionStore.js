@@ -1,6 +1,6 @@
-import { v4 as uuid } from "uuid";
 import { create } from "zustand";
 import { defaultPresetId, probeDecoders } from "@/src/services/macLink";
+import { newId } from "@/src/services/storage";
 import { describeError } from "@/src/utils/errors";
 import { Connection } from "./session/Connection";
 import { forgetRefusedPassword, rememberSignIn } from "./session/rememberSignIn";
@@ -31,6 +31,7 @@ const IDLE = {
   mac: null,
   companionId: null,
   clipboardStatus: "off",
+  decoders: null,
   /** The live `Connection`. Pictures, the cursor and input flow through it, never through state. */
   connection: null,
 };
@@ -78,7 +79,7 @@ const useSessionStore = create((set, get) => {
 
     /** `host` is as in `Session.start`. Nothing is stored until the Mac accepts the sign-in. */
     async connect({ mac, host = mac.host, credentials, remember = false }) {
-      const id = uuid();
+      const id = newId();
       request = { host, credentials, remember };
       const leaving = leave({ id, mac, macId: mac.id, state: "connecting" });
       try {
@@ -92,7 +93,7 @@ const useSessionStore = create((set, get) => {
 
         const settings = useSettingsStore.getState();
         const connection = new Connection();
-        set({ connection });
+        set({ connection, decoders });
         follow(connection, request);
         connection.open({
           id,

@@ -1,7 +1,33 @@
-const isFolded = (posture) => Boolean(posture?.halfOpen && posture.hinge);
+export const isFolded = (posture) => Boolean(posture?.halfOpen && posture.hinge);
 
 /** The part of the window that the Mac's desktop is sized for. Keyboards have no say in it. */
 export const desktopArea = ({ width, height }, posture) => ({
   width,
   height: isFolded(posture) ? posture.hinge.top : height,
 });
+
+export const KEYBOARD_BAR_HEIGHT = 54;
+
+/**
+ * Divides the window among the picture, the keyboard bar and the keyboard.
+ * `barBottom` and `floor` are distances from the bottom of the window: to the underside of the
+ * bar, and to the lowest point that floating controls may reach. `pad` is the free part of a
+ * folded phone's lower half.
+ */
+export function sessionLayout({ window, safeArea, posture, keyboardOpen, keyboardHeight }) {
+  const folded = isFolded(posture);
+  const showsBar = keyboardOpen || folded;
+  const barBottom = Math.max(keyboardOpen ? keyboardHeight : 0, safeArea.bottom);
+  const floor = barBottom + (showsBar ? KEYBOARD_BAR_HEIGHT : 0);
+  const area = desktopArea(window, posture);
+  return {
+    desktopArea: area,
+    showsBar,
+    barBottom,
+    floor,
+    insets: { ...safeArea, bottom: Math.max(floor, window.height - area.height) },
+    pad: folded
+      ? { top: posture.hinge.bottom, height: window.height - floor - posture.hinge.bottom }
+      : null,
+  };
+}

@@ -1,38 +1,31 @@
 import { deleteCredentials, loadCredentials, saveCredentials } from "@/src/services/storage";
+import { reportFailure } from "../reportFailure";
 import useMacStore from "../useMacStore";
-import useToastStore from "../useToastStore";
 
-const warn = (message) => useToastStore.getState().show({ tone: "error", message });
+const NOT_SAVED = "Couldn't save the password on this device. You will be asked for it next time.";
+const NOT_REMOVED = "Couldn't remove the saved password. Delete this Mac to try again.";
 
 /** Stores what a good sign-in has proved, and returns the Mac as it is now saved. */
 export function rememberSignIn({ mac, hostKey, credentials, remember }) {
-  const { saveMac, updateMac } = useMacStore.getState();
   const saved = {
     ...mac,
     hostKey: hostKey ?? mac.hostKey,
     lastConnectedAt: new Date().toISOString(),
     rememberCredentials: remember,
   };
-  saveMac(saved);
-  if (remember) {
-    saveCredentials(mac.id, credentials).catch(() => {
-      updateMac(mac.id, { rememberCredentials: false });
-      warn("The password could not be saved on this device. You will be asked for it next time.");
-    });
-  } else if (mac.rememberCredentials) {
-    deleteCredentials(mac.id).catch(() => warn("The saved password could not be removed."));
-  }
+  useMacStore.getState().saveMac(saved);
+  if (remember) reportFailure(saveCredentials(mac.id, credentials), NOT_SAVED);
+  else if (mac.rememberCredentials) reportFailure(deleteCredentials(mac.id), NOT_REMOVED);
   return saved;
 }
 
 /** Deletes the saved password if it is the one that was refused. A typo must not cost a good one. */
-export async function forgetRefusedPassword(macId, refused) {
-  try {
+export function forgetRefusedPassword(macId, refused) {
+  const forget = async () => {
     const saved = await loadCredentials(macId);
     if (saved?.username !== refused.username || saved?.password !== refused.password) return;
     useMacStore.getState().updateMac(macId, { rememberCredentials: false });
     await deleteCredentials(macId);
-  } catch {
-    warn("The saved password could not be removed.");
-  }
+  };
+  reportFailure(forget(), NOT_REMOVED);
 }
