@@ -93,9 +93,9 @@ const DEVELOPMENT = {
 
 /** npm runs `prepare` before it packs, where the export is needed, but also after a plain install. */
 function isPlainInstall() {
-  const { npm_command: command, INIT_CWD: startedIn } = process.env;
+  const startedIn = process.env.INIT_CWD;
   const inside = startedIn !== undefined && !path.relative(ROOT, startedIn).startsWith("..");
-  return inside && command !== "pack" && command !== "publish" && command !== "run";
+  return inside && !["pack", "publish"].includes(process.env.npm_command);
 }
 
 export async function runCommand(argv) {

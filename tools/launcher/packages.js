@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { ROOT, setUp } from "./programs.js";
 
@@ -6,11 +6,13 @@ import { ROOT, setUp } from "./programs.js";
 export const isCheckout = () => existsSync(path.join(ROOT, "package-lock.json"));
 
 const listed = (root, file) => JSON.parse(readFileSync(path.join(root, file), "utf8")).packages;
+const changedAt = (root, file) => statSync(path.join(root, file)).mtimeMs;
 
 /** "missing", "outdated" or "current", by npm's own record of what it installed. */
 export function packageState(root) {
   const record = "node_modules/.package-lock.json";
   if (!existsSync(path.join(root, record))) return "missing";
+  if (changedAt(root, record) > changedAt(root, "package-lock.json")) return "current";
   const installed = listed(root, record);
   const current = Object.entries(listed(root, "package-lock.json")).every(([place, wanted]) =>
     installed[place]
