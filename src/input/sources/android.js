@@ -2,7 +2,7 @@ import { KEYS } from "../keyboard/keyTable.js";
 import { distance } from "../pointer/Buttons.js";
 import { LEFT, MIDDLE, RIGHT } from "../pointer/MacPointer.js";
 import { KEYCODE_BACK, USAGE_OF_KEY_CODE, USAGE_OF_SCAN_CODE } from "./androidKeys.js";
-import { createCommonSource, modsOf } from "./common.js";
+import { createCommonSource, modsOf, POINTS_PER_NOTCH, wheelNotches } from "./common.js";
 
 // The values of KeyEvent, KeyCharacterMap, MotionEvent and InputDevice.
 const META = { shift: 0x1, control: 0x1000, option: 0x2, command: 0x10000, capsLock: 0x100000 };
@@ -16,7 +16,6 @@ const SOURCE_MOUSE = 0x2002;
 const PEN_TOOL_TYPES = [2, 4];
 const CLASSIFICATION = { twoFingerSwipe: 3, multiFingerSwipe: 4, pinch: 5 };
 
-const POINTS_PER_NOTCH = 30;
 /** How far a contact without a button may slide and still be a tap. */
 const TAP_SLOP = 4;
 /** A right click and the Back key that it raises arrive this close together. */
@@ -75,16 +74,13 @@ function createPointer(emit) {
   }
 
   function wheel({ t, scrollX, scrollY }, mods) {
-    const event = { t, type: "scroll", mods };
-    const [dx, dy] = [-scrollX * POINTS_PER_NOTCH || 0, scrollY * POINTS_PER_NOTCH];
+    if (Number.isInteger(scrollX) && Number.isInteger(scrollY)) {
+      for (const notch of wheelNotches({ t, mods }, -scrollX, scrollY)) emit(notch);
+      return;
+    }
     // Fine wheels, and touchpads before Android 14, report fractions of a notch.
-    if (!Number.isInteger(scrollX) || !Number.isInteger(scrollY)) {
-      return emit({ ...event, dx, dy, phase: "none" });
-    }
-    const notches = Math.max(Math.abs(scrollX), Math.abs(scrollY));
-    for (let i = 0; i < notches; i++) {
-      emit({ ...event, dx: dx / notches, dy: dy / notches, phase: "wheel" });
-    }
+    const [dx, dy] = [-scrollX * POINTS_PER_NOTCH || 0, scrollY * POINTS_PER_NOTCH];
+    emit({ t, type: "scroll", dx, dy, phase: "none", mods });
   }
 
   function endContact(t, phase, mods) {

@@ -1,22 +1,20 @@
-/** Numbers the usages upward from `first`, for codes that are given in usage order. */
-const run = (first, codes) => codes.map((code, i) => [code, first + i]);
-const range = (first, count) => Array.from({ length: count }, (_, i) => first + i);
+import { range, usageRun } from "./common.js";
 
 /** Linux scan codes, which are positions, to USB HID usages. */
 export const USAGE_OF_SCAN_CODE = new Map([
-  ...run(0x04, [30, 48, 46, 32, 18, 33, 34, 35, 23, 36, 37, 38, 50]),
-  ...run(0x11, [49, 24, 25, 16, 19, 31, 20, 22, 47, 17, 45, 21, 44]),
-  ...run(0x1e, range(2, 10)),
-  ...run(0x28, [28, 1, 14, 15, 57, 12, 13, 26, 27, 43]),
-  ...run(0x33, [39, 40, 41, 51, 52, 53, 58]),
-  ...run(0x3a, [...range(59, 10), 87, 88]),
-  ...run(0x46, [99, 70, 119, 110, 102, 104, 111, 107, 109, 106, 105, 108, 103]),
-  ...run(0x53, [69, 98, 55, 74, 78, 96, 79, 80, 81, 75, 76, 77, 71, 72, 73, 82, 83, 86, 127]),
-  ...run(0x67, [117, ...range(183, 8)]),
+  ...usageRun(0x04, [30, 48, 46, 32, 18, 33, 34, 35, 23, 36, 37, 38, 50]),
+  ...usageRun(0x11, [49, 24, 25, 16, 19, 31, 20, 22, 47, 17, 45, 21, 44]),
+  ...usageRun(0x1e, range(2, 10)),
+  ...usageRun(0x28, [28, 1, 14, 15, 57, 12, 13, 26, 27, 43]),
+  ...usageRun(0x33, [39, 40, 41, 51, 52, 53, 58]),
+  ...usageRun(0x3a, [...range(59, 10), 87, 88]),
+  ...usageRun(0x46, [99, 70, 119, 110, 102, 104, 111, 107, 109, 106, 105, 108, 103]),
+  ...usageRun(0x53, [69, 98, 55, 74, 78, 96, 79, 80, 81, 75, 76, 77, 71, 72, 73, 82, 83, 86, 127]),
+  ...usageRun(0x67, [117, ...range(183, 8)]),
   [121, 0x85],
-  ...run(0x87, [89, 93, 124, 92, 94]),
-  ...run(0x90, [122, 123]),
-  ...run(0xe0, [29, 42, 56, 125, 97, 54, 100, 126]),
+  ...usageRun(0x87, [89, 93, 124, 92, 94]),
+  ...usageRun(0x90, [122, 123]),
+  ...usageRun(0xe0, [29, 42, 56, 125, 97, 54, 100, 126]),
 ]);
 
 export const KEYCODE_BACK = 4;
@@ -28,9 +26,9 @@ export const KEYCODE_BACK = 4;
 export const USAGE_OF_KEY_CODE = new Map([
   // Many tablet keyboards have Back where Escape would be.
   [KEYCODE_BACK, 0x29],
-  ...run(0x28, [66, 111, 67, 61, 62]),
+  ...usageRun(0x28, [66, 111, 67, 61, 62]),
   [115, 0x39],
-  ...run(0x3a, range(131, 12)),
-  ...run(0x4a, [122, 92, 112, 123, 93, 22, 21, 20, 19]),
-  ...run(0xe0, [113, 59, 57, 117, 114, 60, 58, 118]),
+  ...usageRun(0x3a, range(131, 12)),
+  ...usageRun(0x4a, [122, 92, 112, 123, 93, 22, 21, 20, 19]),
+  ...usageRun(0xe0, [113, 59, 57, 117, 114, 60, 58, 118]),
 ]);

@@ -39,3 +39,18 @@ export function createCommonSource(emit) {
 
 /** The names of the modifiers whose bits are set in `state`. */
 export const modsOf = (state, bits) => Object.keys(bits).filter((name) => state & bits[name]);
+
+/** Pairs a platform's key codes, given in usage order, with the usages from `first` upward. */
+export const usageRun = (first, codes) => codes.map((code, i) => [code, first + i]);
+
+export const range = (first, count) => Array.from({ length: count }, (_, i) => first + i);
+
+/** One notch of a mouse wheel scrolls three lines. */
+export const POINTS_PER_NOTCH = 30;
+
+/** A turn of a wheel as one event for each notch. Positive is up or left. */
+export function wheelNotches(event, across, up) {
+  const count = Math.ceil(Math.max(Math.abs(across), Math.abs(up)));
+  const [dx, dy] = [across, up].map((notches) => (notches / count) * POINTS_PER_NOTCH || 0);
+  return range(0, count).map(() => ({ ...event, type: "scroll", dx, dy, phase: "wheel" }));
+}
