@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { Emitter } from "@/src/utils/Emitter";
 
-const TYPING = new Set(["key", "text"]);
+const TYPING = new Set(["key", "text", "softKey", "composition"]);
 
 const startsWork = (event) =>
   (event.type === "touch" && event.phase === "began") ||

@@ -9,32 +9,27 @@ export default function usePicture(connection, { width, height }, insets) {
 
   useEffect(() => {
     const { session, input } = connection;
-    let pictureWidth = 0;
-    let position = null;
 
-    const placeCursor = () => {
+    const showCursor = ({ x, y }) => {
       const { remoteWidth, scale } = session.snapshot;
-      if (!position || !remoteWidth) return;
       // Shapes come in the Mac's points, whatever the display's scale.
-      const fit = (pictureWidth * scale) / remoteWidth;
-      picture.current?.setCursor({ ...position, scale: Math.max(fit, SMALLEST_CURSOR_SCALE) });
+      const fit = remoteWidth && (input.viewport.width * scale) / remoteWidth;
+      picture.current?.setCursor({ x, y, scale: Math.max(fit, SMALLEST_CURSOR_SCALE) });
     };
-    const onViewport = ({ x, y, width, height }) => {
-      pictureWidth = width;
+    const showViewport = ({ x, y, width, height }) => {
       picture.current?.setViewport({ x, y, width, height });
-      placeCursor();
+      showCursor(input.cursor);
     };
-    const onCursor = (moved) => {
-      position = moved;
-      placeCursor();
-    };
-    const onShape = (shape) => picture.current?.setCursorShape(shape);
+    const showShape = (shape) => picture.current?.setCursorShape(shape);
 
-    if (connection.cursorShape) onShape(connection.cursorShape);
+    if (connection.cursorShape) showShape(connection.cursorShape);
+    if (input.viewport) showViewport(input.viewport);
     const stops = [
-      input.on("viewport", onViewport),
-      input.on("cursor", onCursor),
-      session.on("cursor", onShape),
+      input.on("viewport", showViewport),
+      input.on("cursor", showCursor),
+      session.on("cursor", showShape),
+      // A new preset can leave the picture where it was, and still change the cursor's size.
+      session.on("change", () => input.cursor && showCursor(input.cursor)),
     ];
     return () => stops.forEach((stop) => stop());
   }, [connection]);

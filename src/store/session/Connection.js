@@ -76,9 +76,7 @@ export class Connection {
       session.on("keyboard", (keyboard) => input.setMacKeyboard(keyboard)),
       session.on("cursor", (shape) => (this.cursorShape = shape)),
       session.on("change", ({ remoteWidth: width, remoteHeight: height, scale }) => {
-        const same =
-          width === desktop.width && height === desktop.height && scale === desktop.scale;
-        if (!width || same) return;
+        if (width === desktop.width && height === desktop.height) return;
         desktop = { width, height, scale };
         input.setDesktop(desktop);
       }),
