@@ -1,8 +1,7 @@
 import { Emitter } from "../../src/utils/Emitter.js";
-import { gatherBytes } from "../node-port/index.js";
+import { annexB, gatherBytes } from "../node-port/gather.js";
 
-const START_CODE = Uint8Array.of(0, 0, 0, 1);
-const MAX_BACKLOG = 60;
+const MAX_BACKLOG = 16;
 
 /** A video sink whose decoder is the browser's. */
 export class BrowserVideoSink extends Emitter {
@@ -14,14 +13,14 @@ export class BrowserVideoSink extends Emitter {
   constructor(page, { parameterSets }) {
     super();
     this.#page = page;
-    this.#parameterSets = parameterSets.flatMap((unit) => [START_CODE, unit]);
+    this.#parameterSets = annexB(parameterSets);
   }
 
   submit(flow, first, count, time, isKey) {
     if (this.#backlog.length >= MAX_BACKLOG) return false;
     this.#backlog.push(time);
     const picture = gatherBytes(flow, first, count);
-    const bytes = isKey ? Buffer.concat([...this.#parameterSets, picture]) : picture;
+    const bytes = isKey ? Buffer.concat([this.#parameterSets, picture]) : picture;
     this.#page.emit("encodedPicture", { bytes, time, isKey });
     return true;
   }
