@@ -38,3 +38,18 @@ export class Timer {
     this.#handle = null;
   }
 }
+
+const SLICE_MS = 3;
+
+/**
+ * Video shares the JavaScript thread, so long work awaits the returned function between small
+ * steps. It yields only once a slice's worth of time has gone by.
+ */
+export function createPacer(clock) {
+  let sliceStart = clock.now();
+  return async () => {
+    if (clock.now() - sliceStart < SLICE_MS) return;
+    await nextTask(clock);
+    sliceStart = clock.now();
+  };
+}

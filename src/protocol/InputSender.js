@@ -1,0 +1,82 @@
+import { concat } from "../utils/bytes.js";
+import {
+  keyEvent,
+  magnifyMessages,
+  pointerEvent,
+  scrollMessages,
+} from "./messages/inputMessages.js";
+
+const SHIFT = { keysym: 0xffe1, keyCode: 56 };
+const MAX_MICROSECONDS = 0x7fffffff;
+
+/** Puts input on the wire, and knows what is down there, since a close releases nothing. */
+export class InputSender {
+  /** The current layout, to which positions are clamped. */
+  layout = null;
+  #channel;
+  #clock;
+  #encrypt;
+  #takesGestures;
+  #lastEventAt;
+  #heldKeys = new Map();
+  #lastPointer = null;
+
+  constructor({ channel, clock, encrypt, takesGestures }) {
+    this.#channel = channel;
+    this.#clock = clock;
+    this.#encrypt = encrypt;
+    this.#takesGestures = takesGestures;
+    this.#lastEventAt = clock.now();
+  }
+
+  /** A Mac can lose the first key of a connection, so that key is one that does nothing. */
+  warmUp() {
+    this.key({ ...SHIFT, down: true });
+    this.key({ ...SHIFT, down: false });
+  }
+
+  key(event) {
+    const name = Number.isInteger(event.keyCode) ? `code ${event.keyCode}` : event.keysym;
+    if (event.down) this.#heldKeys.set(name, event);
+    else this.#heldKeys.delete(name);
+    this.#sendWrapped(keyEvent, event);
+  }
+
+  pointer(event) {
+    this.#lastPointer = event;
+    this.#sendWrapped(pointerEvent, this.#clamped(event));
+  }
+
+  scroll(event) {
+    this.#sendGesture(scrollMessages, event);
+  }
+
+  magnify(event) {
+    this.#sendGesture(magnifyMessages, event);
+  }
+
+  releaseAll() {
+    if (this.#lastPointer?.buttons) this.pointer({ ...this.#lastPointer, buttons: 0 });
+    for (const event of [...this.#heldKeys.values()].reverse()) this.key({ ...event, down: false });
+  }
+
+  #clamped(event) {
+    const clamp = (value, size) => Math.max(0, Math.min(size - 1, Math.round(value)));
+    const { width, height } = this.layout;
+    return { ...event, x: clamp(event.x, width), y: clamp(event.y, height) };
+  }
+
+  #sendWrapped(build, event) {
+    const now = this.#clock.now();
+    // With a time of zero the Mac would chain every press at an unmoved pointer.
+    const elapsed = Math.max(1, Math.round(1000 * (now - this.#lastEventAt)));
+    this.#lastEventAt = now;
+    const { flag, block } = build(event, Math.min(elapsed, MAX_MICROSECONDS));
+    this.#channel.send(concat([0x10, flag], this.#encrypt(block)));
+  }
+
+  #sendGesture(build, event) {
+    if (!this.#takesGestures) return;
+    for (const message of build(this.#clamped(event))) this.#channel.send(message);
+  }
+}

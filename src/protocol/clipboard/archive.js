@@ -1,0 +1,95 @@
+import { concat, fromUtf8, toUtf8, totalLength, u32 } from "../../utils/bytes.js";
+import { malformed } from "../../utils/errors.js";
+import { MAX_CLIPBOARD_BYTES } from "../linkInterface.js";
+
+const TEXT_STEP = 128 * 1024;
+const MAX_LABEL_BYTES = 1024;
+
+const image = (type) => ({ name: `public.${type}`, mime: `image/${type}`, type });
+/** Best first. Text wins, because a copied document often carries a picture of itself. */
+const FLAVOURS = [
+  { name: "public.utf8-plain-text", mime: "text/plain;charset=utf-8", encoding: "utf-8" },
+  { name: "public.utf16-plain-text", mime: "text/plain;charset=utf-16", encoding: "utf-16be" },
+  ...["png", "jpeg", "heic", "tiff"].map(image),
+];
+
+async function encodeText(text, pace) {
+  const parts = [];
+  for (let at = 0; at < text.length;) {
+    const splitsPair = text.codePointAt(at + TEXT_STEP - 1) > 0xffff;
+    const end = at + TEXT_STEP + (splitsPair ? 1 : 0);
+    parts.push(toUtf8(text.slice(at, end)));
+    at = end;
+    await pace();
+  }
+  return parts;
+}
+
+async function decodeText(bytes, encoding, pace) {
+  const hasLittleEndianMark = encoding !== "utf-8" && bytes[0] === 0xff && bytes[1] === 0xfe;
+  const decoder = new TextDecoder(hasLittleEndianMark ? "utf-16le" : encoding);
+  let text = "";
+  for (let at = 0; at < bytes.length; at += TEXT_STEP) {
+    text += decoder.decode(bytes.subarray(at, at + TEXT_STEP), { stream: true });
+    await pace();
+  }
+  return text + decoder.decode();
+}
+
+/** One item with one flavour, as parts that are never joined. */
+export async function writeArchive(item, pace) {
+  const isText = item.kind === "text";
+  const name = toUtf8(isText ? FLAVOURS[0].name : image(item.type).name);
+  const data = isText ? await encodeText(item.text, pace) : [item.bytes];
+  return [concat(u32(1), u32(name.length), name, u32(0), u32(0), u32(totalLength(data))), ...data];
+}
+
+/**
+ * Resolves to the best flavour in an archive of `size` bytes, `{ kind: "tooLarge" }` if all the
+ * usable ones are over the limit, or null. The others are skipped as they stream past.
+ */
+export async function readArchive(stream, size, pace) {
+  const readLength = async () => {
+    const length = await stream.u32();
+    if (stream.position + length > size) throw malformed("clipboard");
+    await pace();
+    return length;
+  };
+  const readLabel = async () => {
+    const length = await readLength();
+    return length > MAX_LABEL_BYTES ? stream.skip(length) : fromUtf8(await stream.read(length));
+  };
+  const readFlavour = async () => {
+    const name = await readLabel();
+    let mime;
+    await stream.skip(4);
+    for (let tags = await readLength(); tags > 0; tags--) {
+      const [tag, value] = [await readLabel(), await readLabel()];
+      if (tag === "public.mime-type") mime = value;
+    }
+    return FLAVOURS.find((known) => (name === "" ? known.mime === mime : known.name === name));
+  };
+
+  let best = null;
+  let sawOversized = false;
+  while (stream.position < size) {
+    for (let flavours = await readLength(); flavours > 0; flavours--) {
+      const flavour = await readFlavour();
+      const length = await readLength();
+      const isBetter =
+        flavour && (!best || FLAVOURS.indexOf(flavour) < FLAVOURS.indexOf(best.flavour));
+      sawOversized ||= Boolean(flavour) && length > MAX_CLIPBOARD_BYTES;
+      // A flavour with no data is only a promise.
+      if (isBetter && length > 0 && length <= MAX_CLIPBOARD_BYTES) {
+        best = { flavour, bytes: await stream.read(length) };
+      } else {
+        await stream.skip(length);
+      }
+    }
+  }
+
+  if (!best) return sawOversized ? { kind: "tooLarge" } : null;
+  const { encoding, type } = best.flavour;
+  if (!encoding) return { kind: "image", type, bytes: best.bytes };
+  return { kind: "text", text: await decodeText(best.bytes, encoding, pace) };
+}
