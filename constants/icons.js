@@ -4,6 +4,7 @@ import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import ArrowDataTransferHorizontalIcon from "@hugeicons/core-free-icons/ArrowDataTransferHorizontalIcon";
+import ArrowDataTransferVerticalIcon from "@hugeicons/core-free-icons/ArrowDataTransferVerticalIcon";
 import ArrowDown02Icon from "@hugeicons/core-free-icons/ArrowDown02Icon";
 import ArrowExpand01Icon from "@hugeicons/core-free-icons/ArrowExpand01Icon";
 import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
@@ -77,6 +78,7 @@ export const ICONS = {
   phone: SmartPhone01Icon,
   retry: RefreshIcon,
   rotate: ScreenRotationIcon,
+  scroll: ArrowDataTransferVerticalIcon,
   settings: Settings01Icon,
   sharp: SparklesIcon,
   show: ViewIcon,

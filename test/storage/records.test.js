@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { DEFAULT_SHORTCUTS } from "../../src/input/barKeys.js";
 import { Collection } from "../../src/services/storage/Collection.js";
 import { DEFAULT_SETTINGS, readSetting } from "../../src/services/storage/settingRecords.js";

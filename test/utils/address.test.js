@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { formatAddress, parseAddress, parsePort } from "../../src/utils/address.js";
 import { applyMacForm, readMacForm } from "../../src/utils/macForm.js";
 

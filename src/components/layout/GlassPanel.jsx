@@ -26,6 +26,12 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderColor: colors.border,
   },
   solid: { backgroundColor: colors.card },
-  behind: { ...StyleSheet.absoluteFill, zIndex: -1, pointerEvents: "none" },
+  behind: {
+    ...StyleSheet.absoluteFill,
+    zIndex: -1,
+    overflow: "hidden",
+    borderRadius: radius.panel,
+    pointerEvents: "none",
+  },
   tint: { flex: 1, backgroundColor: colors.glass },
 }));

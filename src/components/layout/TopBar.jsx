@@ -6,10 +6,10 @@ import Label from "@/src/components/ui/text/Label";
 import { makeStyles } from "@/src/context/ThemeContext";
 
 /** The pill at the top of a screen. `action` is one round button on its right. */
-export default function TopBar({ title, onBack, action, style }) {
+export default function TopBar({ title, onBack, action, style, ...panel }) {
   const styles = useStyles();
   return (
-    <GlassPanel style={[styles.bar, style]}>
+    <GlassPanel style={[styles.bar, style]} {...panel}>
       <View style={styles.end}>
         {onBack && <RoundButton label="Back" icon="back" onPress={onBack} />}
       </View>

@@ -29,6 +29,7 @@ export default function MacList({ inPane = false, openRoute, onOpen }) {
   const { nearby, elsewhere } = useMemo(() => buildMacRows(macs, services), [macs, services]);
   const reachable = useReachable(elsewhere);
 
+  const barTop = inPane ? 0 : top + space.sm;
   const openMac = openRoute?.params?.mac;
   const signingIn = openRoute?.name === "SignIn";
   const sections = [
@@ -46,7 +47,8 @@ export default function MacList({ inPane = false, openRoute, onOpen }) {
       <TopBar
         title="Macs"
         action={<RoundButton label="Settings" icon="settings" onPress={() => onOpen("Settings")} />}
-        style={[styles.bar, { top: top + space.sm }]}
+        solid={inPane}
+        style={[styles.bar, inPane && styles.flushBar, { top: barTop }]}
       />
       <SectionList
         sections={sections}
@@ -54,7 +56,7 @@ export default function MacList({ inPane = false, openRoute, onOpen }) {
         indicatorStyle="white"
         initialNumToRender={16}
         windowSize={5}
-        contentContainerStyle={[styles.content, { paddingTop: top + TOP_BAR_HEIGHT + space.lg }]}
+        contentContainerStyle={[styles.content, { paddingTop: barTop + TOP_BAR_HEIGHT + space.sm }]}
         ListHeaderComponent={<ListNotices showConnection={!signingIn} onSignIn={signIn} />}
         ListEmptyComponent={NoMacs}
         renderSectionHeader={({ section }) => (
@@ -84,6 +86,7 @@ export default function MacList({ inPane = false, openRoute, onOpen }) {
 const useStyles = makeStyles(({ space }) => ({
   screen: { flex: 1 },
   bar: { position: "absolute", zIndex: 1, left: space.sm, right: space.sm },
+  flushBar: { left: 0, right: 0, borderWidth: 0, borderRadius: 0, paddingHorizontal: space.md },
   content: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.sm },
   group: { paddingTop: space.md, paddingBottom: space.xs, paddingHorizontal: space.md },
 }));

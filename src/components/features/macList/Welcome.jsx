@@ -13,10 +13,10 @@ export default function Welcome() {
       <DevicesDrawing />
       <View style={styles.column}>
         <Label role="heading" variant="display" centered>
-          Choose a Mac
+          Your Mac, on this screen
         </Label>
         <Label color="muted" centered>
-          Its screen, sound and clipboard come here, over your own network.
+          Choose one from the list, or add it by address.
         </Label>
       </View>
       <View style={styles.column}>

@@ -16,7 +16,7 @@ export default function TouchOptions({ onEditShortcuts }) {
   return (
     <OptionGroup title="Touch screen">
       <ChoiceRow
-        icon="trackpad"
+        icon="scroll"
         label="Scroll direction"
         note="A trackpad or mouse follows this device's own setting."
         value={naturalScroll}

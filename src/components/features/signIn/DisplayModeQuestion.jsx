@@ -7,7 +7,7 @@ const MODES = [
   {
     value: "virtual",
     icon: "display",
-    label: "A display sized for this device",
+    label: "Fit this device",
     detail: "Your windows move here. The Mac's own screens go dark and its sound plays here.",
   },
   {

@@ -23,6 +23,7 @@ export default function SignInForm({ form, focusOn, onSubmit }) {
         name="username"
         rules={USERNAME_RULES}
         label="Username"
+        placeholder="Your account on the Mac"
         autoComplete="username"
         autoFocus={focusOn === "username"}
         onNext={() => setFocus("password")}

@@ -36,6 +36,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
-  secondary: { backgroundColor: colors.field },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.field },
   danger: { backgroundColor: colors.dangerFill },
 }));

@@ -9,18 +9,21 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TOP_BAR_HEIGHT } from "@/constants/metrics";
 import Notice from "@/src/components/ui/notice/Notice";
 import { makeStyles, useTheme } from "@/src/context/ThemeContext";
 import useToastStore from "@/src/store/useToastStore";
 
 const TOAST_MS = 5000;
 
+/** Toasts hang below the top bar, so that they never cover Back. */
 export default function ToastHost() {
+  const { space } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toasts = useToastStore((state) => state.toasts);
   return (
-    <View style={[styles.host, { top }]}>
+    <View style={[styles.host, { top: top + space.sm + TOP_BAR_HEIGHT }]}>
       {toasts.map((toast) => (
         <Toast key={toast.id} {...toast} />
       ))}
