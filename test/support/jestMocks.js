@@ -1,5 +1,7 @@
 /* global jest */
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+// Reanimated's own mock still runs the native start-up, which throws without a device.
+jest.mock("react-native-reanimated/src/initializers", () => ({ initializeReanimatedModule() {} }));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
