@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { defaultPresetId, probeDecoders } from "@/src/services/macLink";
 import { newId } from "@/src/services/storage";
+import { IDLE_SNAPSHOT } from "@/src/session/snapshot";
 import { describeError } from "@/src/utils/errors";
 import { Connection } from "./session/Connection";
 import { forgetRefusedPassword, rememberSignIn } from "./session/rememberSignIn";
@@ -8,26 +9,7 @@ import useMacStore from "./useMacStore";
 import useSettingsStore from "./useSettingsStore";
 
 const IDLE = {
-  id: null,
-  macId: null,
-  state: "idle",
-  error: null,
-  presetId: null,
-  displayMode: "virtual",
-  displays: [],
-  displayId: null,
-  remoteWidth: 0,
-  remoteHeight: 0,
-  scale: 1,
-  audioMuted: false,
-  suspendedAt: null,
-  macName: null,
-  sink: null,
-  format: null,
-  waitingForPermission: false,
-  resizing: false,
-  watchOnly: false,
-  reconnects: 0,
+  ...IDLE_SNAPSHOT,
   mac: null,
   companionId: null,
   clipboardStatus: "off",
@@ -40,17 +22,26 @@ const IDLE = {
 const useSessionStore = create((set, get) => {
   // What Retry needs. It holds the password, so it stays out of the state.
   let request = null;
+  let leaving = Promise.resolve();
 
   function leave(next) {
     const { connection } = get();
     set({ ...IDLE, ...next });
-    return connection?.close();
+    if (connection) leaving = connection.close();
+    return leaving;
   }
 
   function rememberForMac(patch) {
     const mac = { ...get().mac, ...patch };
     set({ mac });
     useMacStore.getState().updateMac(mac.id, patch);
+  }
+
+  // A remembered size or monitor that can't be decoded would fail before the sheet could change it.
+  function forgetDisplayChoice() {
+    const { id, displayMode } = get().mac;
+    if (displayMode === "mirror") useMacStore.getState().updateMac(id, { displayMode: null });
+    else rememberForMac({ preferredPresetId: null });
   }
 
   function follow(connection, { credentials, remember }) {
@@ -61,6 +52,7 @@ const useSessionStore = create((set, get) => {
       const { state, error, macId } = snapshot;
       if (state !== "failed" && state !== "ended") return set(snapshot);
       if (error?.code === "wrongCredentials") forgetRefusedPassword(macId, credentials);
+      if (error?.code === "noDecoder") forgetDisplayChoice();
       leave({ state, error, macId, mac: get().mac });
     };
     const onSignedIn = ({ hostKey }) =>
@@ -81,7 +73,7 @@ const useSessionStore = create((set, get) => {
     async connect({ mac, host = mac.host, credentials, remember = false }) {
       const id = newId();
       request = { host, credentials, remember };
-      const leaving = leave({ id, mac, macId: mac.id, state: "connecting" });
+      leave({ id, mac, macId: mac.id, state: "connecting" });
       try {
         const [decoders, fallbackPresetId] = await Promise.all([
           probeDecoders(),

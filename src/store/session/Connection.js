@@ -58,14 +58,16 @@ export class Connection {
     if (inBackground()) this.session.suspend();
   }
 
+  /** Resolves once the Mac has been left. */
   async close() {
     // Ending first lets the releases of held keys go out while the parts are still joined.
-    const ended = this.session.end();
+    this.session.end();
     this.#stops.splice(0).forEach((stop) => stop());
     this.input.dispose();
     this.clipboard.dispose();
-    deactivateKeepAwake().catch(ignore);
-    await ended;
+    await deactivateKeepAwake().catch(ignore);
+    // Asked again, because a failing session announces its end before it starts to leave the Mac.
+    await this.session.end();
   }
 
   #joinParts() {
