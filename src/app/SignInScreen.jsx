@@ -10,6 +10,7 @@ import MacHeading from "@/src/components/features/signIn/MacHeading";
 import SignInForm from "@/src/components/features/signIn/SignInForm";
 import Page from "@/src/components/layout/Page";
 import PillButton from "@/src/components/ui/button/PillButton";
+import useIsTall from "@/src/hooks/app/useIsTall";
 import useSignIn from "@/src/hooks/signIn/useSignIn";
 import useNearbyStore from "@/src/store/useNearbyStore";
 import useSessionStore from "@/src/store/useSessionStore";
@@ -18,6 +19,7 @@ export default function SignInScreen({ navigation, route }) {
   const { mac } = route.params;
   const form = useForm({ defaultValues: { username: "", password: "", remember: false } });
   const [knownAttempt, setKnownAttempt] = useState(null);
+  const tall = useIsTall();
   const denied = useNearbyStore((store) => store.denied);
   const error = useSessionStore((session) => session.error);
   const { phase, start, chooseDisplay, cancel } = useSignIn(mac, (attempt) => {
@@ -37,7 +39,8 @@ export default function SignInScreen({ navigation, route }) {
   }
 
   function fieldToFocus() {
-    if (needsNewCredentials(error)) return "password";
+    // In a short window, focusing the password would scroll the reason for it out of sight.
+    if (needsNewCredentials(error)) return tall ? "password" : null;
     return form.formState.isSubmitted ? null : "username";
   }
 

@@ -12,10 +12,14 @@ const useMacStore = create((set, get) => ({
   },
 
   /** Adds the Mac, or replaces the one with its id. */
-  saveMac(fields) {
+  async saveMac(fields) {
     const mac = readMac(fields, fields.id);
+    const before = get().macs.filter(({ id }) => id === mac.id);
     set(({ macs }) => ({ macs: [...macs.filter(({ id }) => id !== mac.id), mac] }));
-    return reportFailure(storedMacs.put([[mac.id, mac]]), notSaved("this Mac"));
+    const stored = await reportFailure(storedMacs.put([[mac.id, mac]]), notSaved("this Mac"));
+    // The list must not show as saved what a restart would lose.
+    if (!stored) set(({ macs }) => ({ macs: macs.flatMap((one) => (one === mac ? before : one)) }));
+    return stored;
   },
 
   /** Does nothing for a Mac that is not saved. */

@@ -1,22 +1,21 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import Glyph from "@/src/components/ui/icon/Glyph";
 import Label from "@/src/components/ui/text/Label";
 import { makeStyles } from "@/src/context/ThemeContext";
+import useIsTall from "@/src/hooks/app/useIsTall";
 import { formatAddress } from "@/src/utils/address";
-
-const ROOM_FOR_ICON = 700;
 
 export default function MacHeading({ mac }) {
   const styles = useStyles();
-  const roomy = useWindowDimensions().height >= ROOM_FOR_ICON;
+  const tall = useIsTall();
   return (
     <View style={styles.heading}>
-      {roomy && (
+      {tall && (
         <View style={styles.disc}>
           <Glyph name="mac" size={32} color="accentText" />
         </View>
       )}
-      <Label role="heading" aria-level={2} variant={roomy ? "display" : "title"} centered>
+      <Label role="heading" aria-level={2} variant={tall ? "display" : "title"} centered>
         {mac.name}
       </Label>
       <Label variant="mono" color="muted" centered>
