@@ -9,7 +9,7 @@ const LARGER_FACTOR = 1.5;
 const MIN_SHORT_SIDE = 600;
 export const MAX_SIDE_PIXELS = 5120;
 // The most that one HEVC level 5.1 picture holds.
-const MAX_PIXELS = 8_912_896;
+export const MAX_PIXELS = 8_912_896;
 
 // The Mac creates a display of odd size, but never streams it.
 const nearestEven = (value) => Math.max(2, 2 * Math.round(value / 2));

@@ -42,7 +42,6 @@ export class RemoteMacLink extends Emitter {
     remote.on("encodedPicture", (picture) => this.#decoder.decode(picture));
     remote.on("samples", (bytes) => this.#speaker.play(new Float32Array(bytes.buffer)));
     remote.on("state", (state) => (this.#over = state === "ended" || state === "failed"));
-    remote.on("left", () => this.#release());
     remote.on("bridgeLost", () => this.#loseBridge());
   }
 

@@ -5,7 +5,10 @@ import { createNodePort } from "../../node-port/index.js";
 import { mirror } from "../Page.js";
 import { PageMedia } from "../PageMedia.js";
 
-/** One connection to a Mac, whose pictures and sound go to the page. */
+/**
+ * One connection to a Mac, whose pictures and sound go to the page. When the page goes, the link
+ * is left, which releases any key or button that it held.
+ */
 export function macLinkObject(page) {
   const nodePort = createNodePort();
   const media = new PageMedia(page, nodePort);
@@ -18,11 +21,6 @@ export function macLinkObject(page) {
   link.on("sink", ({ format }) =>
     page.emit("sink", { format: { ...format, software: media.decodesHere(format) } }),
   );
-  link.on("state", async (state) => {
-    if (state !== "ended" && state !== "failed") return;
-    await link.disconnect();
-    page.emit("left");
-  });
 
   return { methods: { ...mirrored, ...media.methods }, dispose: () => link.disconnect() };
 }

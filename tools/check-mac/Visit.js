@@ -1,0 +1,106 @@
+import { Session } from "../../src/session/Session.js";
+import { Timer } from "../../src/utils/clock.js";
+import { describeFailure } from "../../src/utils/errors.js";
+
+// How long a reconnect or resize that is under way when time is up may take to finish.
+const OVERTIME_MS = 120_000;
+
+const INTERRUPTED = { message: "Interrupted.", hint: "Run it again, and let it finish." };
+
+/** One session of a given length, with an optional resize halfway through. */
+export class Visit {
+  session;
+  firstPictureMs = null;
+  #plan;
+  #clock;
+  #meter;
+  #report;
+  #halfway;
+  #deadline;
+  #outcome = Promise.withResolvers();
+  #timeIsUp = false;
+  #awaitedSize = null;
+
+  constructor({ plan, clock, meter, report }) {
+    this.#plan = plan;
+    this.#clock = clock;
+    this.#meter = meter;
+    this.#report = report;
+    this.#halfway = new Timer(clock);
+    this.#deadline = new Timer(clock);
+    this.session = new Session({ createLink: meter.createLink, clock });
+  }
+
+  /** Gives the failure, or null, once the Mac has been left. */
+  async run(credentials, replay) {
+    const { session } = this;
+    const { host, port, size, mirror } = this.#plan;
+    let before = session.snapshot;
+    session.on("change", (snapshot) => {
+      this.#follow(snapshot, before);
+      before = snapshot;
+    });
+    session.on("step", ({ name }) => this.#report.step(name));
+    session.on("notice", ({ message }) => {
+      this.#awaitedSize = null;
+      this.#report.note(message);
+    });
+    session.on("frame", () => {
+      if (this.firstPictureMs === null) this.#begin(replay);
+      this.#endIfDone();
+    });
+    const displayMode = mirror ? "mirror" : "virtual";
+    session.start({ host, port, credentials, size, displayMode, clipboardSync: false });
+
+    const failure = await this.#outcome.promise;
+    const { watchOnly } = session.snapshot;
+    this.#halfway.stop();
+    this.#deadline.stop();
+    replay?.stop();
+    await session.end();
+    return failure ?? (replay && watchOnly ? describeFailure("watchOnly") : null);
+  }
+
+  interrupt() {
+    this.#outcome.resolve(INTERRUPTED);
+  }
+
+  #begin(replay) {
+    const { stayMs, resize } = this.#plan;
+    this.firstPictureMs = Math.round(this.#meter.elapsedMs);
+    replay?.start(this.#clock.now());
+    if (resize) {
+      this.#awaitedSize = resize;
+      this.#halfway.start(stayMs / 2, () => {
+        this.#report.note(`Asking for ${resize.width}x${resize.height}@${resize.scale}`);
+        this.session.setSize(resize);
+      });
+    }
+    this.#deadline.start(stayMs, () => {
+      this.#timeIsUp = true;
+      this.#deadline.start(OVERTIME_MS, () =>
+        this.#outcome.resolve(describeFailure("streamStalled")),
+      );
+      this.#endIfDone();
+    });
+  }
+
+  #follow(now, before) {
+    const became = (name, value = true) => now[name] === value && before[name] !== value;
+    if (became("waitingForPermission")) this.#report.note("Asking the person at the Mac");
+    if (became("watchOnly")) this.#report.note(describeFailure("watchOnly").message);
+    if (became("state", "reconnecting")) this.#report.note("The stream stopped; reconnecting");
+    if (now.reconnects > before.reconnects) this.#report.note("Reconnected");
+    if (now.state === "failed") this.#outcome.resolve(now.error);
+    this.#endIfDone();
+  }
+
+  #endIfDone() {
+    const { state, resizing } = this.session.snapshot;
+    if (!this.#timeIsUp || state !== "streaming" || resizing) return;
+    const size = this.#awaitedSize;
+    const { width, height } = this.#meter.lastPicture;
+    if (size && (width !== size.width * size.scale || height !== size.height * size.scale)) return;
+    this.#outcome.resolve(null);
+  }
+}
