@@ -2,7 +2,7 @@ import { Timer } from "../../utils/clock.js";
 import { standInShortcut, standsInForCommand, TOOLBAR_CHORD } from "../standIns.js";
 import { EchoFilter } from "./EchoFilter.js";
 import { HeldModifiers } from "./HeldModifiers.js";
-import { hasRole, KEYS, namedKey, withoutRole } from "./keyTable.js";
+import { hasRole, KEYS, namedKey, onlyRole } from "./keyTable.js";
 import { KeyTranslator } from "./KeyTranslator.js";
 import { tapShortcut } from "./SoftKeyboard.js";
 import { isLatin, keyboardTypeOf } from "./strokes.js";
@@ -17,6 +17,10 @@ function chordKeyOf({ usage, baseText = "" }) {
   if (key?.name) return key.name;
   return /\d/.test(key?.char) || !isLatin(baseText) ? key?.char : baseText.toLowerCase();
 }
+
+/** French keyboards need Shift for their period; elsewhere Command-Shift-period is its own chord. */
+const isPeriod = ({ text, baseText }, shift) =>
+  shift ? text === "." && baseText !== "." : baseText === ".";
 
 /** One hardware keyboard: its presses and releases, repeat, and the chords that the app takes. */
 export class HardwareKeyboard {
@@ -109,8 +113,7 @@ export class HardwareKeyboard {
     if (standInModifier === "off" || held.standingIn) return false;
     const shortcut = !held.has("shift") && standInShortcut(key);
     if (shortcut) {
-      const capsLock = this.modifiers.filter(({ role }) => role === "capsLock");
-      tapShortcut(this.#keyboard, shortcut, capsLock);
+      tapShortcut(this.#keyboard, shortcut, onlyRole(this.modifiers, "capsLock"));
       this.#keyboard.lift();
       return true;
     }
@@ -120,32 +123,30 @@ export class HardwareKeyboard {
   }
 
   #translate(event) {
-    const altGraph = event.altGraph && this.#settings.standInModifier !== "rightOption";
-    const modifiers = this.#held.onMac({
-      altGraph: altGraph && this.#settings.keyboardMode !== "mac",
-    });
+    const { standInModifier, keyboardMode } = this.#settings;
+    const altGraph = event.altGraph && standInModifier !== "rightOption" && keyboardMode !== "mac";
+    const modifiers = this.#held.onMac({ altGraph });
+    return (
+      this.#cancelChord(event, modifiers) ??
+      this.#translator.translate({ ...event, altGraph }, modifiers)
+    );
+  }
+
+  /** Command-period is Escape. iPadOS reports it as itself, as Escape, as Command-Escape or twice. */
+  #cancelChord(event, modifiers) {
     const commandAlone =
       this.#held.has("command") &&
       hasRole(modifiers, "command") &&
       !hasRole(modifiers, "control") &&
       !hasRole(modifiers, "option");
-    // French keyboards need Shift for their period; elsewhere Command-Shift-period is its own chord.
-    const period = hasRole(modifiers, "shift")
-      ? event.text === "." && event.baseText !== "."
-      : event.baseText === ".";
-    const escape = chordKeyOf(event) === "escape";
-    if (!(escape || (period && commandAlone))) {
-      return this.#translator.translate({ ...event, altGraph }, modifiers);
-    }
+    const isEscape = chordKeyOf(event) === "escape";
+    if (!isEscape && !(commandAlone && isPeriod(event, hasRole(modifiers, "shift")))) return null;
 
-    // iPadOS may report Command-period as itself, as Escape with or without Command, or as both.
     const last = this.#lastEscape;
-    this.#lastEscape = { t: event.t, period };
-    if (last && last.period !== period && event.t - last.t < SAME_ESCAPE_MS) return { steps: [] };
-    if (period || (commandAlone && this.#platform === "ios")) {
-      return this.#escape(withoutRole(withoutRole(modifiers, "command"), "shift"), event.text);
-    }
-    return this.#translator.translate(event, modifiers);
+    this.#lastEscape = { t: event.t, isEscape };
+    if (last?.isEscape === !isEscape && event.t - last.t < SAME_ESCAPE_MS) return { steps: [] };
+    if (isEscape && !(commandAlone && this.#platform === "ios")) return null;
+    return this.#escape(onlyRole(modifiers, "capsLock"), event.text);
   }
 
   #escape(modifiers = this.modifiers, text = undefined) {

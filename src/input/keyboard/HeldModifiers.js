@@ -49,7 +49,7 @@ export class HeldModifiers {
       for (const [name, left, right] of SIDES) {
         const ownEdge = usage === left || usage === right;
         if (mods.includes(name)) {
-          if (!ownEdge && !this.has(name)) this.#down.add(left);
+          if (down !== false && !ownEdge && !this.has(name)) this.#down.add(left);
         } else if (!(ownEdge && down)) {
           this.#down.delete(left);
           this.#down.delete(right);

@@ -1,4 +1,4 @@
-import { hasRole, leftModifier, namedKey } from "./keyTable.js";
+import { hasRole, leftModifier, namedKey, onlyRole } from "./keyTable.js";
 import { chordStroke, isLetter, textStroke } from "./strokes.js";
 
 const KEY_OF_CHAR = { "\n": "return", "\r": "return", "\t": "tab", "\b": "delete", " ": "space" };
@@ -76,7 +76,7 @@ export class SoftKeyboard {
 
   /** Text already shows the effect of any hardware modifier, so only Caps Lock is left as it is. */
   #typeCharacter(char) {
-    const capsLock = this.#keyboard.resting.filter(({ role }) => role === "capsLock");
+    const capsLock = onlyRole(this.#keyboard.resting, "capsLock");
     this.#withLatched((latched) =>
       tapKey(this.#keyboard, char, [...capsLock, ...this.#sticky.locked, ...latched]),
     );

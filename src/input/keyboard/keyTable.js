@@ -100,3 +100,4 @@ export const RIGHT_USAGE = { control: 0xe4, shift: 0xe5, option: 0xe6, command: 
 export const leftModifier = (role) => KEYS.get(LEFT_USAGE[role]);
 export const hasRole = (modifiers, role) => modifiers.some((key) => key.role === role);
 export const withoutRole = (modifiers, role) => modifiers.filter((key) => key.role !== role);
+export const onlyRole = (modifiers, role) => modifiers.filter((key) => key.role === role);

@@ -35,7 +35,7 @@ function baseTextOf(event, text, usage) {
   const altered = event.altKey || isAltGraph(event) || (event.shiftKey && lower === text);
   if (text && !altered) return lower;
   const isLetterCode = event.keyCode >= 65 && event.keyCode <= 90;
-  return isLetterCode ? String.fromCharCode(event.keyCode).toLowerCase() : KEYS.get(usage).char;
+  return isLetterCode ? String.fromCharCode(event.keyCode).toLowerCase() : KEYS.get(usage)?.char;
 }
 
 /** How many notches a wheel turned, or 0 for a trackpad, whose pixels are used as they are. */
@@ -62,7 +62,8 @@ export function createWebSource(emit, clock) {
   }
 
   return {
-    key(event) {
+    /** While `asSoftware`, plain typing is left to `input`, as a software keyboard's would be. */
+    key(event, asSoftware) {
       const down = event.type === "keydown";
       const usage = USAGE_OF_CODE.get(event.code);
       const taken = event.isComposing || event.keyCode === INPUT_METHOD_KEY_CODE;
@@ -70,6 +71,9 @@ export function createWebSource(emit, clock) {
       if (usage === undefined || (down && taken)) return false;
       const dead = event.key === "Dead";
       const text = [...event.key].length === 1 ? event.key : undefined;
+      const edits = text || dead || event.key === "Backspace" || event.key === "Enter";
+      const plain = !event.ctrlKey && !event.metaKey && !event.altKey;
+      if (asSoftware && down && edits && plain) return false;
       emit({
         t: event.timeStamp,
         type: "key",

@@ -29,7 +29,9 @@ function listenToKeyboard(source, field, on) {
     event.preventDefault();
     event.stopPropagation();
   };
-  on(field, ["keydown", "keyup"], consumeIf(source.key));
+  // A browser cannot tell its keyboards apart, so while the software one is up, all typing is its.
+  const key = (event) => source.key(event, field.inputMode === "text");
+  on(field, ["keydown", "keyup"], consumeIf(key));
   on(field, ["beforeinput"], consumeIf(source.input));
   on(field, ["compositionupdate", "compositionend"], source.composition);
   on(field, ["compositionend"], () => resetField(field));

@@ -28,7 +28,7 @@ function touchCallbacks(onEvent) {
 }
 
 /** Reports fingers as raw touch events. What they mean is decided in `src/input/`. */
-export default function TouchSurface({ onEvent, style, ...viewProps }) {
+export default function TouchSurface({ onEvent, style }) {
   const config = useMemo(
     () => ({ disableReanimated: true, ...touchCallbacks(onEvent) }),
     [onEvent],
@@ -36,7 +36,7 @@ export default function TouchSurface({ onEvent, style, ...viewProps }) {
   const gesture = useManualGesture(config);
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={style} {...viewProps} />
+      <View collapsable={false} style={style} />
     </GestureDetector>
   );
 }
