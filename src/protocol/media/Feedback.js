@@ -16,7 +16,8 @@ export class Feedback {
   #firstHeardAt = Infinity;
 
   keyFrames = new KeyFrameTiming();
-  answeredSsrc = null;
+  /** The best that is known: from the answer at first, then from what arrives. */
+  macSsrc = 0;
 
   constructor({ audio, video, onRequest }) {
     this.#audio = audio;
@@ -36,6 +37,7 @@ export class Feedback {
 
   /** Sends what is due, and returns when to call again. */
   send(intake, wantsKey, now) {
+    this.macSsrc = intake.source?.ssrc ?? intake.reportedSsrc ?? this.macSsrc;
     const heardAt = Math.max(this.#audio.heardAt, this.#video.heardAt);
     if (heardAt > -Infinity) this.#firstHeardAt = Math.min(this.#firstHeardAt, heardAt);
 
@@ -52,7 +54,7 @@ export class Feedback {
     }
 
     if (!wantsKey) return this.#rateDueAt;
-    if (now >= this.keyFrames.dueAt) this.#requestKeyFrame(intake, now);
+    if (now >= this.keyFrames.dueAt) this.#requestKeyFrame(now);
     return Math.min(this.#rateDueAt, this.keyFrames.dueAt);
   }
 
@@ -67,10 +69,9 @@ export class Feedback {
     this.#video.send(report);
   }
 
-  #requestKeyFrame(intake, now) {
-    const macSsrc = intake.source?.ssrc ?? intake.reportedSsrc ?? this.answeredSsrc ?? 0;
+  #requestKeyFrame(now) {
     this.keyFrames.asked(now);
-    this.#video.send(keyFrameRequest(this.#video.ssrc, macSsrc));
+    this.#video.send(keyFrameRequest(this.#video.ssrc, this.macSsrc));
     this.#onRequest();
   }
 }

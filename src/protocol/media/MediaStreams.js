@@ -76,7 +76,7 @@ export class MediaStreams extends Emitter {
   }
 
   setAnswer({ videoSsrc }) {
-    if (this.#offer) this.#offer.feedback.answeredSsrc = videoSsrc;
+    if (this.#offer) this.#offer.feedback.macSsrc ||= videoSsrc ?? 0;
   }
 
   stop() {

@@ -76,7 +76,12 @@ export class VideoIntake {
     if (!assembler.aligned) return pulse.isOverdue(this.unalignedSince, now);
     if (assembler.complete) return now - media.arrivalOf(assembler.heldFrom) > MAX_LAG_MS;
     if (assembler.next <= assembler.highest) return pulse.isOverdue(this.holeSeenAt(), now);
-    if (assembler.next > assembler.first) return pulse.isOverdue(media.packetAt, now);
+    if (assembler.next > assembler.first) {
+      // An unfinished picture becomes a hole when the next one arrives, and the wait goes on.
+      this.holeIndex = assembler.next;
+      this.holeSince = media.packetAt;
+      return pulse.isOverdue(this.holeSince, now);
+    }
     if (this.sentIndex <= assembler.highest) return false;
     if (!pulse.isOverdue(Math.max(this.sentAt, media.packetAt), now)) return false;
     this.alarmIndex = assembler.next;
