@@ -27,7 +27,7 @@ export function socketStream(socket, limit) {
     wake?.();
   });
   socket.on("closed", () => {
-    failure = new LinkError("connectionLost");
+    failure ??= new LinkError("connectionLost");
     wake?.();
   });
 
