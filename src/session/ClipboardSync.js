@@ -1,6 +1,6 @@
 import { Timer } from "../utils/clock.js";
 import { Emitter } from "../utils/Emitter.js";
-import { hashItem } from "./clipboardItems.js";
+import { hashItem } from "./hashItem.js";
 
 const POLL_MS = 400;
 /** The Mac reports our own writes back to us, within about three seconds. */

@@ -1,7 +1,7 @@
 import * as Clipboard from "expo-clipboard";
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import DeviceSignals from "@/modules/device-signals";
-import { MAX_ITEM_BYTES } from "@/src/session/clipboardItems";
+import { MAX_CLIPBOARD_BYTES } from "@/src/protocol/linkInterface";
 import { fromDataUri, toBase64 } from "./base64";
 import { isMainlyText } from "./chooseFlavour";
 
@@ -20,9 +20,9 @@ async function readImage() {
   for (const type of ["png", "jpeg"]) {
     const image = await Clipboard.getImageAsync({ format: type, jpegQuality: 0.9 });
     if (!image) return REFUSED;
-    if (image.data.length > MAX_ITEM_BYTES * 1.5) continue;
+    if (image.data.length > MAX_CLIPBOARD_BYTES * 1.5) continue;
     const bytes = await fromDataUri(image.data);
-    if (bytes.length <= MAX_ITEM_BYTES) return { kind: "image", type, bytes };
+    if (bytes.length <= MAX_CLIPBOARD_BYTES) return { kind: "image", type, bytes };
   }
   return { kind: "tooLarge" };
 }

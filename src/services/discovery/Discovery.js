@@ -78,7 +78,8 @@ export class Discovery extends Emitter {
     else if (state === "ready" || AppState.currentState === "active") this.emit("status", state);
   }
 
-  #found({ name, host, port, addresses }) {
+  #found({ name, host, port, addresses: heard }) {
+    const addresses = [...new Set(heard)];
     if (addresses.length === 0) return;
     this.#services.add(name);
     this.#unconfirmed.delete(name);

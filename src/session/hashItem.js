@@ -1,6 +1,5 @@
+import { MAX_CLIPBOARD_BYTES } from "../protocol/linkInterface.js";
 import { nextTask } from "../utils/clock.js";
-
-export const MAX_ITEM_BYTES = 10 * 1024 * 1024;
 
 const IMAGE_SLICE_BYTES = 512 * 1024;
 const TEXT_SLICE_UNITS = 64 * 1024;
@@ -27,13 +26,14 @@ function* slicesOf(item) {
  * at a time, because the picture shares this thread.
  */
 export async function hashItem(item, { digest, clock }) {
-  if (item.kind === "tooLarge" || (item.bytes ?? item.text).length > MAX_ITEM_BYTES) return null;
+  if (item.kind === "tooLarge" || (item.bytes ?? item.text).length > MAX_CLIPBOARD_BYTES)
+    return null;
   let hash = item.kind;
   let size = 0;
   for (const slice of slicesOf(item)) {
     if (size > 0) await nextTask(clock);
     size += slice.length;
-    if (size > MAX_ITEM_BYTES) return null;
+    if (size > MAX_CLIPBOARD_BYTES) return null;
     hash += `:${new Uint32Array(await digest(slice)).join()}`;
   }
   return hash;
