@@ -6,7 +6,7 @@ import { readDefinition, readUses } from "./definitions.js";
 import { MODULES, find } from "./sources.js";
 
 /** Members and events that only one platform has, by module. */
-const ONE_PLATFORM = {};
+const ONE_PLATFORM = { "hardware-input": ["claims", "systemKeyCodes"] };
 
 const FROM_EXPO = ["addListener", "removeListener", "removeAllListeners", "release"];
 
