@@ -9,8 +9,8 @@ const SLICE_CHARACTERS = 77 * 4 * 1024;
 export async function toBase64(bytes) {
   let text = "";
   for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    if (at > 0) await nextTask(systemClock);
     text += fromByteArray(bytes.subarray(at, at + SLICE_BYTES));
-    await nextTask(systemClock);
   }
   return text;
 }
@@ -19,7 +19,7 @@ export async function fromDataUri(uri) {
   const bytes = new Uint8Array(Math.ceil(uri.length * 0.75));
   let size = 0;
   for (let at = uri.indexOf(",") + 1; at < uri.length; at += SLICE_CHARACTERS) {
-    await nextTask(systemClock);
+    if (size > 0) await nextTask(systemClock);
     const slice = toByteArray(uri.slice(at, at + SLICE_CHARACTERS), true);
     bytes.set(slice, size);
     size += slice.length;
