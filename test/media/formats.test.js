@@ -94,9 +94,9 @@ test("more units than the gather list holds make a damaged picture", () => {
   assert.equal(depacketize("hevc", payloads, 4).damaged, true);
 });
 
-test("a mangled SPS gives a sane size or a clear error", () => {
+test("a mangled SPS gives a sane size or a clear error", async () => {
   const edits = fc.array(fc.tuple(fc.nat(60), fc.nat(255)), { maxLength: 6 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom("hevc", "h264"), edits, fc.nat(90), (codec, changes, length) => {
       const unit = Uint8Array.from(PARAMETER_SETS[codec].at(-2));
       for (const [at, byte] of changes) unit[at % unit.length] = byte;

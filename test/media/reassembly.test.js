@@ -98,7 +98,7 @@ test("a new SSRC under the same key takes over, and stragglers of the old one ar
   assert.deepEqual(rig.decoded, sent);
 });
 
-test("under any loss, reordering and duplication the decoder gets only right pictures", () => {
+test("under any loss, reordering and duplication the decoder gets only right pictures", async () => {
   const fate = fc.record({ lost: fc.nat(24), delay: fc.nat(6), copies: fc.nat(9) });
   const picture = fc.record({ isKey: fc.nat(5), size: fc.integer({ min: 20, max: 6000 }) });
   const run = (codec, ending, index, lossless, pictures, fates) => {
@@ -133,7 +133,7 @@ test("under any loss, reordering and duplication the decoder gets only right pic
     const repair = rig.show({ isKey: true });
     assert.deepEqual(rig.decoded.at(-1), repair);
   };
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.constantFrom("hevc", "h264"),
       fc.constantFrom(...Object.values(ENDINGS)),
@@ -147,7 +147,7 @@ test("under any loss, reordering and duplication the decoder gets only right pic
   );
 });
 
-test("arbitrary authenticated payloads never break the path or leave the ring", () => {
+test("arbitrary authenticated payloads never break the path or leave the ring", async () => {
   const lead = fc.constantFrom([], [0x60, 1], [0x62, 1], [0x62, 1, 0x94], [24], [28], [0x92]);
   const payload = fc.oneof(
     fc.tuple(lead, fc.uint8Array({ maxLength: 40 })).map(([a, b]) => Buffer.from([...a, ...b])),
@@ -160,7 +160,7 @@ test("arbitrary authenticated payloads never break the path or leave the ring", 
       }),
   );
   const packets = fc.array(fc.tuple(payload, fc.nat(2), fc.boolean()), { maxLength: 12 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom("hevc", "h264"), packets, (codec, junk) => {
       const rig = new MediaRig({ codec });
       rig.show({ isKey: true });

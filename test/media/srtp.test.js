@@ -135,7 +135,7 @@ test("the number of sources is bounded", () => {
   assert.equal(openReceiver()(...Array.from({ length: 40 }, (_, n) => packetAt(1, n))).length, 16);
 });
 
-test("no forged or mangled datagram gets through, or changes what happens to real ones", () => {
+test("no forged or mangled datagram gets through, or changes what happens to real ones", async () => {
   const mangled = fc.tuple(fc.nat(70_000), fc.nat(22), fc.nat(7), fc.nat(23)).map((choice) => {
     const [index, at, bit, length] = choice;
     const packet = packetAt(index);
@@ -145,7 +145,7 @@ test("no forged or mangled datagram gets through, or changes what happens to rea
   });
   const random = fc.uint8Array({ maxLength: 60 }).map((bytes) => Uint8Array.of(0x9f, ...bytes));
   const junk = fc.array(fc.oneof(mangled, random), { maxLength: 20 });
-  fc.assert(
+  await fc.assert(
     fc.property(junk, junk, (before, between) => {
       const read = openReceiver();
       const taken = [
@@ -158,9 +158,9 @@ test("no forged or mangled datagram gets through, or changes what happens to rea
   );
 });
 
-test("SRTCP gives back what was sealed, and refuses it changed or cut", () => {
+test("SRTCP gives back what was sealed, and refuses it changed or cut", async () => {
   const packets = fc.uint8Array({ minLength: 8, maxLength: 80 });
-  fc.assert(
+  await fc.assert(
     fc.property(packets, fc.nat(), (packet, choice) => {
       const sealed = new Srtcp(crypto, MASTER).protect(packet);
       const receiver = new Srtcp(crypto, MASTER);

@@ -1,9 +1,10 @@
 import { createCipheriv, createHmac } from "node:crypto";
+import * as fields from "../../src/utils/bytes.js";
 
 const FRAGMENT_BYTES = 1200;
 const hex = (text) => Buffer.from(text, "hex");
-const u16 = (value) => Buffer.from([value >> 8, value]);
-const u32 = (value) => Buffer.concat([u16(value >>> 16), u16(value)]);
+const u16 = (value) => Buffer.from(fields.u16(value));
+const u32 = (value) => Buffer.from(fields.u32(value));
 
 /** Parameter sets from x265 (128x64, 4:4:4) and x264 (128x72, 4:2:0). */
 export const PARAMETER_SETS = {

@@ -119,10 +119,15 @@ export class MediaStreams extends Emitter {
     for (const media of this.#offer ? [this.#audio, this.#video] : []) {
       for (const [name, count] of Object.entries(media.totals)) totals[name] += count;
     }
-    const { receiveBufferBytes = 0, droppedFull = 0 } = this.#video?.flow.stats() ?? {};
+    const {
+      received = 0,
+      receiveBufferBytes = 0,
+      droppedFull = 0,
+    } = this.#video?.flow.stats() ?? {};
+    const datagrams = received + (this.#audio?.flow.stats().received ?? 0);
     const delayMs = this.#run?.intake.delay.delayMs ?? 0;
     const { pictures } = this.#videoOutput;
-    return { ...totals, pictures, delayMs, receiveBufferBytes, droppedFull };
+    return { ...totals, datagrams, pictures, delayMs, receiveBufferBytes, droppedFull };
   }
 
   close() {
@@ -194,7 +199,8 @@ export class MediaStreams extends Emitter {
     // A packet is not missing while it may be waiting in the ring.
     const isStuck =
       videoDrained && (intake.isStuck(pulse, now) || feedback.missesFirstPicture(intake, now));
-    const dueAt = feedback.send(intake, output.listening && (output.wantsKey || isStuck), now);
+    const wantsKey = isStuck || (output.wantsKey && !intake.isReceivingKey);
+    const dueAt = feedback.send(intake, output.listening && wantsKey, now);
     output.checkProgress(now);
     if (this.#run === run && pulse.heardAt - run.aliveAt >= ALIVE_MS) {
       run.aliveAt = pulse.heardAt;

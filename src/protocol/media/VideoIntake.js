@@ -38,6 +38,10 @@ export class VideoIntake {
     return swapBytes(this.timestampWord) >>> 0;
   }
 
+  get isReceivingKey() {
+    return this.picture.parameterSets.length > 0;
+  }
+
   take(source, index, position, start, end, header, timestampWord) {
     const payloadType = (header >> 8) & 127;
     if (source !== this.source || payloadType !== this.payloadType) {

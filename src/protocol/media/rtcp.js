@@ -1,14 +1,10 @@
+import { ByteReader, concat, u32 } from "../../utils/bytes.js";
+
 const SENDER_REPORT = 200;
 const RATE_CONTROL_NAME = 0x5243544c; // "RCTL"
 const BANDWIDTH_KBITS = 60_000;
 
-function fromWords(...words) {
-  const bytes = new Uint8Array(words.length * 4);
-  const view = new DataView(bytes.buffer);
-  words.forEach((word, at) => view.setUint32(at * 4, word));
-  return bytes;
-}
-
+const fromWords = (...words) => concat(...words.map(u32));
 const halves = (high, low) => (high << 16) | (low & 0xffff);
 const saturate = (value) => Math.max(0, Math.min(0xffff, Math.round(value)));
 
@@ -34,6 +30,6 @@ export const rateReport = (ssrc, { timestamp, ageMs, nowMs, delayMs, packets }) 
 /** `{ ssrc, packetCount }` if the packet starts with a sender report. */
 export function readSenderReport(packet) {
   if (packet[1] !== SENDER_REPORT || packet.length < 28) return null;
-  const view = new DataView(packet.buffer, packet.byteOffset, packet.length);
-  return { ssrc: view.getUint32(4), packetCount: view.getUint32(20) };
+  const fields = new ByteReader(packet, "sender report").skip(4);
+  return { ssrc: fields.u32(), packetCount: fields.skip(12).u32() };
 }

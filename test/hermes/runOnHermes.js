@@ -1,0 +1,65 @@
+import { execFile } from "node:child_process";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { promisify } from "node:util";
+import babel from "@babel/core";
+import { build } from "esbuild";
+
+const require = createRequire(import.meta.url);
+const FOLDERS = { "linux x64": "linux64-bin", "darwin x64": "osx-bin", "darwin arm64": "osx-bin" };
+const folder = FOLDERS[`${process.platform} ${process.arch}`];
+
+/** For a test's `skip` option. */
+export const hermesIsMissing = !folder && "hermes-engine-cli has no build for this machine";
+
+async function compile(script) {
+  const { outputFiles } = await build({
+    stdin: {
+      resolveDir: import.meta.dirname,
+      contents: `
+        import "./textCoding.js";
+        import run from ${JSON.stringify(script)};
+        Promise.resolve(INPUT).then(run).then(
+          (output) => print(JSON.stringify({ output })),
+          (error) => print(JSON.stringify({ error: String(error.stack) })),
+        );`,
+    },
+    bundle: true,
+    write: false,
+    mainFields: ["react-native", "browser", "module", "main"],
+  });
+  // This Hermes is older than React Native's own, so it gets the preset's fullest profile.
+  const options = { unstable_transformProfile: "default", enableBabelRuntime: false };
+  const { code } = await babel.transformAsync(outputFiles[0].text, {
+    filename: "bundle.js",
+    sourceType: "script",
+    configFile: false,
+    compact: true,
+    presets: [[require.resolve("@react-native/babel-preset"), options]],
+  });
+  return code;
+}
+
+/**
+ * Bundles the module at the path `script`, calls its default export on Hermes with `input`, and
+ * resolves to what that returns. Both must be JSON.
+ */
+export async function runOnHermes(script, input) {
+  const directory = await mkdtemp(path.join(tmpdir(), "hermes-"));
+  try {
+    const file = path.join(directory, "bundle.js");
+    const data = JSON.stringify(JSON.stringify(input ?? null));
+    await writeFile(file, `var INPUT = JSON.parse(${data});\n${await compile(script)}`);
+    const hermes = require.resolve(`hermes-engine-cli/${folder}/hermes`);
+    const { stdout } = await promisify(execFile)(hermes, ["-O", "-w", file], {
+      maxBuffer: 2 ** 26,
+    });
+    const { output, error } = JSON.parse(stdout);
+    if (error) throw new Error(`On Hermes: ${error}`);
+    return output;
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
