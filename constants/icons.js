@@ -29,10 +29,8 @@ import MirroringScreenIcon from "@hugeicons/core-free-icons/MirroringScreenIcon"
 import MoreHorizontalIcon from "@hugeicons/core-free-icons/MoreHorizontalIcon";
 import OptionIcon from "@hugeicons/core-free-icons/OptionIcon";
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
-import RefreshIcon from "@hugeicons/core-free-icons/RefreshIcon";
 import ScreenRotationIcon from "@hugeicons/core-free-icons/ScreenRotationIcon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
-import SmartPhone01Icon from "@hugeicons/core-free-icons/SmartPhone01Icon";
 import SparklesIcon from "@hugeicons/core-free-icons/SparklesIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import Tablet01Icon from "@hugeicons/core-free-icons/Tablet01Icon";
@@ -75,8 +73,6 @@ export const ICONS = {
   muted: VolumeOffIcon,
   network: Wifi01Icon,
   noNetwork: WifiOff01Icon,
-  phone: SmartPhone01Icon,
-  retry: RefreshIcon,
   rotate: ScreenRotationIcon,
   scroll: ArrowDataTransferVerticalIcon,
   settings: Settings01Icon,

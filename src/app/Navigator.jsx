@@ -1,6 +1,8 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { Platform, StyleSheet, View } from "react-native";
+import CompanionPadScreen from "@/src/app/CompanionPadScreen";
+import CompanionPairingScreen from "@/src/app/CompanionPairingScreen";
 import MacFormScreen from "@/src/app/MacFormScreen";
 import MacListScreen from "@/src/app/MacListScreen";
 import NewShortcutScreen from "@/src/app/NewShortcutScreen";
@@ -53,6 +55,8 @@ export default function Navigator() {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
             <Stack.Screen name="NewShortcut" component={NewShortcutScreen} />
+            <Stack.Screen name="CompanionPairing" component={CompanionPairingScreen} />
+            <Stack.Screen name="CompanionPad" component={CompanionPadScreen} options={AT_ONCE} />
           </>
         )}
       </Stack.Navigator>

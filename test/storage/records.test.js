@@ -126,10 +126,10 @@ test("stored shortcuts add to, reorder and remove the built-in ones", async () =
   assert.deepEqual(shortcuts, [newTab, ...DEFAULT_SHORTCUTS.filter(({ id }) => id !== "copy")]);
 });
 
-test("no stored value can crash a reader or yield an unusable Mac", () => {
+test("no stored value can crash a reader or yield an unusable Mac", async () => {
   const fields = [...Object.keys(VERSION_1_MAC), "label", "keys", "modifiers", "order"];
   const value = fc.oneof(fc.jsonValue(), fc.dictionary(fc.constantFrom(...fields), fc.jsonValue()));
-  fc.assert(
+  await fc.assert(
     fc.property(value, fc.constantFrom(...Object.keys(DEFAULT_SETTINGS)), (stored, name) => {
       readSetting(stored, name);
       readShortcut(stored, id);

@@ -68,10 +68,10 @@ test("a port is a whole number from 1 to 65535", () => {
   }
 });
 
-test("whatever is accepted is read back the same from how it is shown", () => {
+test("whatever is accepted is read back the same from how it is shown", async () => {
   const noise = fc.string({ unit: fc.constantFrom(..."af01.:[]%@/- é") });
   const host = fc.oneof(fc.ipV4(), fc.ipV6(), fc.domain(), noise, fc.string({ unit: "binary" }));
-  fc.assert(
+  await fc.assert(
     fc.property(host, fc.integer({ min: 1, max: 5899 }), (typed, port) => {
       const parsed = parseAddress(typed);
       if (parsed.error) return assert.equal(parsed.host, undefined);

@@ -17,7 +17,7 @@ export default function Page({ title, onBack, action, narrow = false, children }
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const padding = {
-    paddingTop: top + space.sm + TOP_BAR_HEIGHT + space.lg,
+    paddingTop: TOP_BAR_HEIGHT / 2 + space.lg,
     paddingBottom: bottom + space.xl,
     paddingLeft: left + space.md,
     paddingRight: right + space.md,
@@ -38,6 +38,8 @@ export default function Page({ title, onBack, action, narrow = false, children }
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
+        // Content ends behind the middle of the bar, so it never runs into the status bar.
+        style={{ marginTop: top + space.sm + TOP_BAR_HEIGHT / 2 }}
         contentContainerStyle={padding}
       >
         <View style={[styles.column, narrow && styles.narrow]}>{children}</View>

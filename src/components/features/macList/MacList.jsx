@@ -56,7 +56,8 @@ export default function MacList({ inPane = false, openRoute, onOpen }) {
         indicatorStyle="white"
         initialNumToRender={16}
         windowSize={5}
-        contentContainerStyle={[styles.content, { paddingTop: barTop + TOP_BAR_HEIGHT + space.sm }]}
+        style={{ marginTop: barTop + TOP_BAR_HEIGHT / 2 }}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={<ListNotices showConnection={!signingIn} onSignIn={signIn} />}
         ListEmptyComponent={NoMacs}
         renderSectionHeader={({ section }) => (
@@ -87,6 +88,6 @@ const useStyles = makeStyles(({ space }) => ({
   screen: { flex: 1 },
   bar: { position: "absolute", zIndex: 1, left: space.sm, right: space.sm },
   flushBar: { left: 0, right: 0, borderWidth: 0, borderRadius: 0, paddingHorizontal: space.md },
-  content: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.sm },
+  content: { flexGrow: 1, padding: space.sm, paddingTop: TOP_BAR_HEIGHT / 2 + space.sm },
   group: { paddingTop: space.md, paddingBottom: space.xs, paddingHorizontal: space.md },
 }));

@@ -85,7 +85,7 @@ const useStyles = makeStyles(({ space }) => ({
   field: { gap: space.xs },
   inset: { paddingHorizontal: space.lg },
   keys: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
-  modifier: { flexGrow: 1, flexBasis: "45%" },
+  modifier: { flexGrow: 1, minWidth: "45%" },
   key: { flexGrow: 1 },
   save: { marginTop: space.sm },
 }));
