@@ -3,14 +3,12 @@ import { once } from "node:events";
 import test from "node:test";
 import { RemoteObject } from "../../src/services/bridge/RemoteObject.js";
 import { advertise } from "../../tools/bridge/bonjour.js";
-import { discoveryObject } from "../../tools/bridge/objects/discovery.js";
-import { startServer } from "../../tools/bridge/server.js";
+import { startBridge } from "../../tools/bridge/index.js";
 import { isolatedTest } from "../support/isolatedNetwork.js";
 import { waitFor } from "../support/waitFor.js";
 
 async function browse(t, options, type) {
-  const kinds = { discovery: (page) => discoveryObject(page, options) };
-  const server = await startServer({ port: 0, kinds });
+  const server = await startBridge(options);
   t.after(() => server.close());
   const remote = new RemoteObject("discovery", server.url);
   const found = [];

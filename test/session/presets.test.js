@@ -26,7 +26,7 @@ test("the decoder's limit applies in either orientation", () => {
   assert.deepEqual(tall, { width: 544, height: 782, scale: 2 });
 });
 
-test("every size is even, within the limits, and the shape of the view", () => {
+test("every size is even, within the limits, and the shape of the view", async () => {
   const side = fc.double({ min: 300, max: 6000, noNaN: true });
   const property = fc.property(fc.constantFrom(...PRESETS), side, side, ({ id }, w, h) => {
     const { width, height, scale } = presetSize(id, { width: w, height: h });
@@ -35,5 +35,5 @@ test("every size is even, within the limits, and the shape of the view", () => {
     assert.ok(width * height * scale * scale <= 8_912_896);
     assert.ok(Math.abs(width / height / (w / h) - 1) < 0.03);
   });
-  fc.assert(property, { seed: 4, numRuns: 500 });
+  await fc.assert(property, { seed: 4, numRuns: 500 });
 });

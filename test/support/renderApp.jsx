@@ -36,6 +36,7 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: async (key, text) => void mockWorld.secrets.set(key, text),
   deleteItemAsync: async (key) => void mockWorld.secrets.delete(key),
 }));
+jest.mock("@/src/services/companion", () => require("./loopbackCompanion").loopbackChannel());
 jest.mock("@/src/services/posture", () => ({ watchPosture: () => () => {} }));
 jest.mock("@/src/services/clipboard", () => ({}));
 jest.mock("@/src/session/ClipboardSync", () => ({

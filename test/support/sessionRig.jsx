@@ -18,6 +18,7 @@ jest.mock("@/src/services/macLink", () => ({
   probeDecoders: async () => ({ hevc444: { maxWidth: 8192, maxHeight: 8192 } }),
   defaultPresetId: async () => "retina",
 }));
+jest.mock("@/src/services/companion", () => require("./loopbackCompanion").loopbackChannel());
 jest.mock("@/src/services/posture", () => ({ watchPosture: jest.fn() }));
 jest.mock("@/src/services/clipboard", () => ({ deviceClipboard: { peek: async () => null } }));
 jest.mock("@/src/services/storage/secrets", () => {

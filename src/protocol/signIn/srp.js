@@ -31,6 +31,17 @@ export class Srp {
     return this.#proofs(await power(base, a + u * x, this.#pace), A, B, salt);
   }
 
+  /** The server's public value B. */
+  async serverValue(verifier, b) {
+    return (this.#multiplier() * verifier + (await this.raise(b))) % N;
+  }
+
+  /** The server's side, which reaches the same three values if the password was the same. */
+  async asServer({ verifier, b, A, B, salt }) {
+    const base = (A * (await power(verifier, this.#scrambler(A, B), this.#pace))) % N;
+    return this.#proofs(await power(base, b, this.#pace), A, B, salt);
+  }
+
   #hash(...parts) {
     return this.#crypto
       .createHash("sha512")

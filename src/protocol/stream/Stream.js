@@ -92,9 +92,9 @@ export class Stream extends Emitter {
   async close() {
     this.negotiator.close();
     for (let step = 0; this.#flowsAreOpen && step < DRAIN_STEPS; step++) {
-      const before = this.media.stats().packets;
+      const before = this.media.stats().datagrams;
       await new Promise((resolve) => this.#clock.setTimeout(resolve, DRAIN_STEP_MS));
-      if (this.media.stats().packets === before) break;
+      if (this.media.stats().datagrams === before) break;
     }
     this.media.close();
   }

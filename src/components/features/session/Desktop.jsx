@@ -1,4 +1,6 @@
+import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import CompanionIndicator from "@/src/components/features/companion/CompanionIndicator";
 import HardwareInput from "@/src/components/features/input/HardwareInput";
 import TouchSurface from "@/src/components/features/input/TouchSurface";
 import DisplaySheet from "@/src/components/features/session/DisplaySheet";
@@ -10,6 +12,7 @@ import PictureView from "@/src/components/features/session/PictureView";
 import SessionDock from "@/src/components/features/session/SessionDock";
 import SessionNotice from "@/src/components/features/session/SessionNotice";
 import StatsOverlay from "@/src/components/features/session/StatsOverlay";
+import useIsPhone from "@/src/hooks/app/useIsPhone";
 import useControls from "@/src/hooks/session/useControls";
 import useLandscapeLock from "@/src/hooks/session/useLandscapeLock";
 import usePicture from "@/src/hooks/session/usePicture";
@@ -24,6 +27,8 @@ export default function Desktop({ connection }) {
   const layout = useSessionLayout();
   const picture = usePicture(connection, layout.window, layout.insets);
   const controls = useControls(connection.input);
+  // Decided once, so that resizing a browser window does not send the phone away.
+  const [isPhone] = useState(useIsPhone());
   const landscape = useLandscapeLock();
   const { sheet, menuKeys, closeSheet, onDeviceEvent } = controls;
 
@@ -47,6 +52,7 @@ export default function Desktop({ connection }) {
         {showStats && <StatsOverlay session={connection.session} />}
       </View>
       {layout.showsBar && <KeyboardArea input={connection.input} layout={layout} />}
+      {!isPhone && <CompanionIndicator input={connection.input} safeArea={layout.safeArea} />}
       <SessionDock controls={controls} layout={layout} />
 
       {sheet === "display" && (
