@@ -14,6 +14,25 @@ const folder = FOLDERS[`${process.platform} ${process.arch}`];
 /** For a test's `skip` option. */
 export const hermesIsMissing = !folder && "hermes-engine-cli has no build for this machine";
 
+/**
+ * The app's Hermes has #private members and this one does not. Babel's stand-in allocates at every
+ * use, which would swamp the benchmarks, so they become plain properties, named for their class.
+ */
+function privateAsPlain({ types }) {
+  const Class = (owner) => {
+    const prefix = owner.scope.generateUid("private");
+    const isOwn = (name) =>
+      owner.node.body.body.some(({ key }) => types.isPrivateName(key) && key.id.name === name);
+    const uses = [];
+    owner.traverse({ PrivateName: (use) => void (isOwn(use.node.id.name) && uses.push(use)) });
+    for (const { node, parent, key } of uses) {
+      parent[key] = types.identifier(`${prefix}_${node.id.name}`);
+      parent.type = parent.type.replace("Private", "");
+    }
+  };
+  return { visitor: { Program: (program) => program.traverse({ Class: { exit: Class } }) } };
+}
+
 async function compile(script) {
   const { outputFiles } = await build({
     stdin: {
@@ -37,6 +56,7 @@ async function compile(script) {
     sourceType: "script",
     configFile: false,
     compact: true,
+    plugins: [privateAsPlain],
     presets: [[require.resolve("@react-native/babel-preset"), options]],
   });
   return code;

@@ -1,5 +1,7 @@
 import { unitType } from "./codecs.js";
-import { GATHER_WORDS } from "./ring.js";
+import * as layout from "./ring.js";
+
+const { GATHER_WORDS } = layout;
 
 const FIRST_FRAGMENT = 0x80;
 const LAST_FRAGMENT = 0x40;
@@ -9,8 +11,7 @@ const AVCC = 0x61766343; // "avcC"
 
 /**
  * Lists where one picture's NAL units lie in the ring, from its payloads in order. Nothing is
- * copied but the parameter sets, which stay out of the list. Runs for every packet, so it has no
- * #private members.
+ * copied but the parameter sets, which stay out of the list.
  */
 export class Depacketizer {
   constructor({ ring, gather }, codec) {
@@ -18,6 +19,7 @@ export class Depacketizer {
     this.gather = gather;
     this.capacity = gather.length / GATHER_WORDS;
     this.codec = codec;
+    this.fragmentByte = null;
     this.parameterSets = [];
     this.reset();
   }
@@ -38,12 +40,20 @@ export class Depacketizer {
   }
 
   add(start, end) {
-    if (start === end) return;
     const { ring, codec } = this;
     const firstByte = ring[start];
-    const type = (firstByte >> codec.typeShift) & codec.typeMask;
     const body = start + codec.headerBytes;
+    // Nearly every packet is a fragment from the middle of the unit before it.
+    if (firstByte === this.fragmentByte && body < end && ring[body] < LAST_FRAGMENT) {
+      this.extendUnit(body + 1, end);
+    } else if (start < end) this.addOther(firstByte, start, body, end);
+  }
+
+  addOther(firstByte, start, body, end) {
+    const { ring, codec } = this;
+    const type = unitType(codec, firstByte);
     if (type === codec.fragmentType && body < end) {
+      this.fragmentByte = firstByte;
       const flags = ring[body];
       if (flags & FIRST_FRAGMENT) {
         // The unit's own header is rebuilt in place, over the bytes just before the data.

@@ -95,9 +95,13 @@ export class MediaFlow {
 
   /** Counts under the current keys. */
   get totals() {
-    const { packets = 0, bytes = 0, sources = [] } = this.#receiver ?? {};
+    const { bytes, sources } = this.#receiver;
+    let packets = 0;
     let missing = 0;
-    sources.forEach((source) => (missing += source.missing));
+    for (const source of sources.values()) {
+      packets += source.received;
+      missing += source.missing;
+    }
     this.#lost = Math.max(this.#lost, missing);
     return { packets, bytes, lost: this.#lost };
   }

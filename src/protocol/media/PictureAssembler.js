@@ -1,4 +1,6 @@
-import { EXTENSION_BIT, MARKER_BIT, POSITION_MASK, WINDOW } from "./ring.js";
+import * as layout from "./ring.js";
+
+const { EXTENSION_BIT, MARKER_BIT, POSITION_MASK, WINDOW } = layout;
 
 const CELL_MASK = WINDOW - 1;
 // Leaves the rest of the ring for what arrives while JavaScript is busy.
@@ -9,7 +11,7 @@ const APPLE_EXTENSION = 0x93;
  * Puts one source's packets in order and hands over whole pictures: `output.take(picture)`, which
  * returns false to be offered the same one again at `advance()`. A hole blocks the pictures behind
  * it until the packet comes or a key picture starts; `output.breakChain()` tells of any that are
- * skipped. Runs for every packet, so it has no #private members.
+ * skipped.
  */
 export class PictureAssembler {
   /** `picture` is the Depacketizer that collects the one being assembled. */

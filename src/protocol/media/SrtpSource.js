@@ -1,5 +1,7 @@
 import { WINDOW } from "./ring.js";
 
+const CELL_MASK = WINDOW - 1;
+
 /** What is known of one SSRC. Only authenticated packets ever change it. */
 export class SrtpSource {
   /** `rank` is the order in which sources first appeared. */
@@ -18,7 +20,7 @@ export class SrtpSource {
 
   /** Records a packet. False for a duplicate, or one too old to tell. */
   admit(index) {
-    const cell = index & (WINDOW - 1);
+    const cell = index & CELL_MASK;
     if (index > this.highest) this.highest = index;
     else if (index <= this.highest - WINDOW || this.seen[cell] === index) return false;
     else if (index < this.lowest) this.lowest = index;

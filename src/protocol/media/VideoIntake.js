@@ -8,7 +8,7 @@ const MAX_LAG_MS = 500;
 
 /**
  * The consumer of the video flow: feeds the assembler, measures delay, and knows since when a
- * packet has been missing. `take` runs for every packet, so there are no #private members.
+ * packet has been missing.
  */
 export class VideoIntake {
   constructor({ media, codec, output, keyFrames }) {

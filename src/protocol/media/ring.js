@@ -1,3 +1,6 @@
+// Code that runs for every packet copies what it needs from here into constants of its own,
+// because Metro turns each use of an imported name into a call.
+
 /** Ring positions count modulo 2**30, so that they stay small integers on every engine. */
 export const POSITION_MASK = 2 ** 30 - 1;
 
