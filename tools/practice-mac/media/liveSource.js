@@ -1,0 +1,36 @@
+import { Painter } from "../desktop/Painter.js";
+import { stripHeight } from "./chooseFormat.js";
+import { openToneEncoder, openVideoEncoder } from "./encoders.js";
+import { splitUnits } from "./packetize.js";
+
+export const openSound = openToneEncoder;
+
+/** Draws the desktop and encodes it. Strips take turns in one encoder, as on a Mac. */
+export function openPictures({ desktop, clock }, format) {
+  const { width, strips, drawsCursor } = format;
+  const height = strips > 1 ? stripHeight(format.height) : format.height;
+  const stripBytes = 4 * width * height;
+  const encoder = openVideoEncoder({ ...format, height, tuning: `qp=20:ref=${strips}` });
+  const painter = new Painter(desktop, { width, height: height * strips, drawsCursor });
+  let lastPixels = null;
+  let work = Promise.resolve();
+
+  async function encodeChanges(wantsKeyFrame) {
+    const [before, pixels] = [lastPixels, painter.paint(clock.now())];
+    lastPixels = pixels;
+    const pictures = [];
+    for (let strip = 0; strip < strips; strip++) {
+      const cut = (all) => all.subarray(strip * stripBytes, (strip + 1) * stripBytes);
+      if (!wantsKeyFrame && cut(pixels).equals(cut(before))) continue;
+      const isKey = wantsKeyFrame && strip === 0;
+      pictures.push({ strip, isKey, units: splitUnits(await encoder.encode(cut(pixels), isKey)) });
+    }
+    return pictures;
+  }
+
+  return {
+    // Waiting for a microtask lets the rest of the same TCP read reach the desktop first.
+    next: (wantsKeyFrame) => (work = work.then(() => encodeChanges(wantsKeyFrame))),
+    close: () => void work.then(() => encoder.close()),
+  };
+}
