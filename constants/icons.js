@@ -14,7 +14,7 @@ import ArrowUp02Icon from "@hugeicons/core-free-icons/ArrowUp02Icon";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import ClipboardCheckIcon from "@hugeicons/core-free-icons/ClipboardCheckIcon";
-import ClipboardIcon from "@hugeicons/core-free-icons/ClipboardIcon";
+import ClipboardListIcon from "@hugeicons/core-free-icons/ClipboardListIcon";
 import ClipboardXIcon from "@hugeicons/core-free-icons/ClipboardXIcon";
 import CommandIcon from "@hugeicons/core-free-icons/CommandIcon";
 import ComputerIcon from "@hugeicons/core-free-icons/ComputerIcon";
@@ -49,7 +49,7 @@ export const ICONS = {
   check: Tick02Icon,
   chevron: ArrowRight01Icon,
   chevronLeft: ArrowLeft01Icon,
-  clipboard: ClipboardIcon,
+  clipboard: ClipboardListIcon,
   clipboardDone: ClipboardCheckIcon,
   clipboardOff: ClipboardXIcon,
   close: Cancel01Icon,

@@ -9,9 +9,12 @@ const COMMANDS = new Map([
   [0x52, "previous"], // Up
 ]);
 const TAB = 0x2b;
+// While a software keyboard is up, Return and Space may arrive as its text.
+const CHOOSING_TEXT = ["\n", " "];
 
 /** What a device event means in the app's own menus: "next", "previous", "choose" or "close". */
-export function menuCommand({ type, down, repeat, usage, baseText, mods }) {
+export function menuCommand({ type, down, repeat, usage, text, baseText, mods }) {
+  if (type === "text" && CHOOSING_TEXT.includes(text)) return "choose";
   if (type !== "key" || !down) return undefined;
   if (usage === TAB) return mods.includes("shift") ? "previous" : "next";
   if (baseText === "." && mods.includes("command")) return "close";

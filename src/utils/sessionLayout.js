@@ -6,7 +6,11 @@ export const desktopArea = ({ width, height }, posture) => ({
   height: isFolded(posture) ? posture.hinge.top : height,
 });
 
-export const KEYBOARD_BAR_HEIGHT = 54;
+const ONE_ROW_WIDTH = 600;
+
+/** On an upright phone the bar takes a second row, so that shortcuts stay one tap away. */
+export const keyboardBarSize = (width) =>
+  width < ONE_ROW_WIDTH ? { rows: 2, height: 102 } : { rows: 1, height: 54 };
 
 /**
  * Divides the window among the picture, the keyboard bar and the keyboard.
@@ -18,7 +22,7 @@ export function sessionLayout({ window, safeArea, posture, keyboardOpen, keyboar
   const folded = isFolded(posture);
   const showsBar = keyboardOpen || folded;
   const barBottom = Math.max(keyboardOpen ? keyboardHeight : 0, safeArea.bottom);
-  const floor = barBottom + (showsBar ? KEYBOARD_BAR_HEIGHT : 0);
+  const floor = barBottom + (showsBar ? keyboardBarSize(window.width).height : 0);
   const area = desktopArea(window, posture);
   return {
     desktopArea: area,

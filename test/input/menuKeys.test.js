@@ -20,3 +20,8 @@ test("a held arrow keeps moving, but a held or released Return chooses nothing",
   assert.equal(press(0x28, { repeat: true }), undefined);
   assert.equal(press(0x28, { down: false }), undefined);
 });
+
+test("Return chooses when it arrives as text too, and other text does nothing", () => {
+  assert.equal(menuCommand({ type: "text", text: "\n" }), "choose");
+  assert.equal(menuCommand({ type: "text", text: "a" }), undefined);
+});

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import test from "node:test";
-import { KEYBOARD_BAR_HEIGHT as BAR, sessionLayout } from "../../src/utils/sessionLayout.js";
+import { keyboardBarSize, sessionLayout } from "../../src/utils/sessionLayout.js";
 
 const window = { width: 400, height: 900 };
+const BAR = keyboardBarSize(window.width).height;
 const safeArea = { top: 50, right: 0, bottom: 30, left: 0 };
 const hinge = { top: 445, bottom: 455 };
 const layOut = (changes) =>

@@ -1,27 +1,21 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import RoundButton from "@/src/components/ui/button/RoundButton";
 import Touchable from "@/src/components/ui/button/Touchable";
 import KeyCap from "@/src/components/ui/key/KeyCap";
 import Label from "@/src/components/ui/text/Label";
 import { makeStyles } from "@/src/context/ThemeContext";
 import { describeKey, describeShortcut, MODIFIERS } from "@/src/input/barKeys";
-import { KEYBOARD_BAR_HEIGHT } from "@/src/utils/sessionLayout";
+import { keyboardBarSize } from "@/src/utils/sessionLayout";
 
 const MODIFIER_ORDER = ["command", "option", "control", "shift"];
-const KEYS = {
-  escape: "Escape",
-  tab: "Tab",
-  left: "Left arrow",
-  down: "Down arrow",
-  up: "Up arrow",
-  right: "Right arrow",
-};
+const EDITING_KEYS = { escape: "Escape", tab: "Tab" };
+const ARROWS = { left: "Left arrow", down: "Down arrow", up: "Up arrow", right: "Right arrow" };
 // The bar's height is fixed, because the picture is fitted above it.
 const LARGEST_TEXT = 1.15;
 
 /**
  * The keys that a software keyboard lacks. `modifiers` gives each one's state: "off", "latched" or
- * "locked". They stay in place while the other keys and the shortcuts scroll.
+ * "locked". They stay in place, with Escape and Tab, while the arrows and shortcuts scroll.
  */
 export default function KeyboardBar({
   modifiers,
@@ -33,43 +27,59 @@ export default function KeyboardBar({
   onToggleKeyboard,
 }) {
   const styles = useStyles();
-  return (
-    <View role="toolbar" aria-label="Keyboard bar" style={styles.bar}>
-      <View style={styles.keys}>
-        {MODIFIER_ORDER.map((name) => {
-          const { symbol, label } = MODIFIERS[name];
-          const state = modifiers[name];
-          return (
-            <KeyCap
-              key={name}
-              text={symbol}
-              label={state === "off" ? label : `${label}, ${state}`}
-              state={state}
-              onPress={() => onModifier(name)}
-            />
-          );
-        })}
-      </View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.keys}
-      >
-        {Object.entries(KEYS).map(([key, label]) => (
-          <KeyCap key={key} text={describeKey(key)} label={label} onPress={() => onKey(key)} />
-        ))}
-        {shortcuts.map((shortcut) => (
-          <ShortcutKey key={shortcut.id} shortcut={shortcut} onPress={() => onShortcut(shortcut)} />
-        ))}
-      </ScrollView>
-      <RoundButton
-        label={keyboardOpen ? "Close keyboard" : "Open keyboard"}
-        icon={keyboardOpen ? "keyboardOff" : "keyboard"}
-        onPress={onToggleKeyboard}
-        style={styles.toggle}
+  const { rows, height } = keyboardBarSize(useWindowDimensions().width);
+
+  const modifierKeys = MODIFIER_ORDER.map((name) => {
+    const { symbol, label } = MODIFIERS[name];
+    const state = modifiers[name];
+    return (
+      <KeyCap
+        key={name}
+        text={symbol}
+        label={state === "off" ? label : `${label}, ${state}`}
+        state={state}
+        onPress={() => onModifier(name)}
+        style={rows === 2 && styles.stretched}
       />
+    );
+  });
+  const keyCaps = (keys, style) =>
+    Object.entries(keys).map(([key, label]) => (
+      <KeyCap
+        key={key}
+        text={describeKey(key)}
+        label={label}
+        onPress={() => onKey(key)}
+        style={style}
+      />
+    ));
+  const scroller = (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {keyCaps(ARROWS)}
+      {shortcuts.map((shortcut) => (
+        <ShortcutKey key={shortcut.id} shortcut={shortcut} onPress={() => onShortcut(shortcut)} />
+      ))}
+    </ScrollView>
+  );
+
+  return (
+    <View role="toolbar" aria-label="Keyboard bar" style={[styles.bar, { height }]}>
+      {rows === 2 && <View style={styles.row}>{scroller}</View>}
+      <View style={styles.row}>
+        {modifierKeys}
+        {keyCaps(EDITING_KEYS, rows === 2 && styles.stretched)}
+        {rows === 1 && scroller}
+        <RoundButton
+          label={keyboardOpen ? "Close keyboard" : "Open keyboard"}
+          icon={keyboardOpen ? "keyboardOff" : "keyboard"}
+          onPress={onToggleKeyboard}
+        />
+      </View>
     </View>
   );
 }
@@ -92,14 +102,9 @@ function ShortcutKey({ shortcut, onPress }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  bar: {
-    height: KEYBOARD_BAR_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    backgroundColor: colors.card,
-  },
-  keys: { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: space.xs },
-  scroller: { flex: 1, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border },
+  bar: { gap: 4, padding: space.xs, backgroundColor: colors.card },
+  row: { flexDirection: "row", gap: 4 },
+  stretched: { flexGrow: 1, paddingHorizontal: 0 },
   shortcut: {
     alignItems: "center",
     justifyContent: "center",
@@ -107,5 +112,4 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.tile,
   },
-  toggle: { marginHorizontal: 2 },
 }));

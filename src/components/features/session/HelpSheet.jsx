@@ -1,14 +1,19 @@
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import Sheet from "@/src/components/layout/Sheet";
 import KeyCap from "@/src/components/ui/key/KeyCap";
 import OptionGroup from "@/src/components/ui/option/OptionGroup";
 import OptionRow from "@/src/components/ui/option/OptionRow";
 import { makeStyles } from "@/src/context/ThemeContext";
 import useMenuKeys from "@/src/hooks/session/useMenuKeys";
+import { MODIFIERS } from "@/src/input/barKeys";
 import { listStandIns } from "@/src/input/standIns";
 import useSettingsStore from "@/src/store/useSettingsStore";
 
 const KEEPERS = { ios: "This device", android: "Android", web: "Your browser or computer" };
+
+// Narrower than this, four keys no longer fit beside their label as words.
+const WIDTH_FOR_WORDS = 500;
+const SYMBOLS = new Map(Object.values(MODIFIERS).map(({ label, symbol }) => [label, symbol]));
 
 const GESTURES = [
   ["Move the pointer", "Slide one finger"],
@@ -23,6 +28,7 @@ const GESTURES = [
 export default function HelpSheet({ menuKeys, onClose }) {
   const styles = useStyles();
   const standInModifier = useSettingsStore((settings) => settings.standInModifier);
+  const narrow = useWindowDimensions().width < WIDTH_FOR_WORDS;
   useMenuKeys(menuKeys, { onClose });
 
   return (
@@ -35,7 +41,7 @@ export default function HelpSheet({ menuKeys, onClose }) {
           <OptionRow key={label} label={label} style={styles.row}>
             <View accessible aria-label={keys.join(" ")} style={styles.keys}>
               {keys.map((key) => (
-                <KeyCap key={key} text={key} />
+                <KeyCap key={key} text={(narrow && SYMBOLS.get(key)) || key} />
               ))}
             </View>
           </OptionRow>

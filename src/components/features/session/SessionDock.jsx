@@ -7,7 +7,7 @@ import GlassPanel from "@/src/components/layout/GlassPanel";
 import RoundButton from "@/src/components/ui/button/RoundButton";
 import Touchable from "@/src/components/ui/button/Touchable";
 import Glyph from "@/src/components/ui/icon/Glyph";
-import { makeStyles, useTheme } from "@/src/context/ThemeContext";
+import { makeStyles } from "@/src/context/ThemeContext";
 import useMenuKeys from "@/src/hooks/session/useMenuKeys";
 import useToolbarButtons from "@/src/hooks/session/useToolbarButtons";
 import useSettingsStore from "@/src/store/useSettingsStore";
@@ -17,7 +17,6 @@ import useSettingsStore from "@/src/store/useSettingsStore";
  * to a handle as soon as the desktop is used.
  */
 export default function SessionDock({ controls, layout }) {
-  const { space } = useTheme();
   const styles = useStyles();
   const onLeft = useSettingsStore((settings) => settings.toolbarOnLeft);
   const { safeArea, floor } = layout;
@@ -41,9 +40,9 @@ export default function SessionDock({ controls, layout }) {
       </View>
     );
   }
-  const side = { alignItems: onLeft ? "flex-start" : "flex-end", gap: space.xs };
+  const side = { alignItems: onLeft ? "flex-start" : "flex-end" };
   return (
-    <View style={[styles.dock, place, side]}>
+    <View style={[styles.dock, place, styles.open, side]}>
       <Toolbar controls={controls} layout={layout} onLeft={onLeft} />
     </View>
   );
@@ -69,8 +68,8 @@ function Toolbar({ controls, layout, onLeft }) {
   const named = buttons[selected] ?? buttons[hovered];
 
   return (
-    <>
-      {named ? <Chip text={named.label} /> : <StreamLabels />}
+    <View style={[styles.stack, !onLeft && styles.stackRight]}>
+      {named ? <Chip text={named.label} style={styles.caption} /> : <StreamLabels />}
       <Animated.View entering={FadeIn.duration(120)}>
         <GlassPanel solid role="toolbar" aria-label="Session" style={styles.toolbar}>
           {buttons.map(({ id, ...button }, index) => (
@@ -84,13 +83,17 @@ function Toolbar({ controls, layout, onLeft }) {
           ))}
         </GlassPanel>
       </Animated.View>
-    </>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  dock: { position: "absolute", padding: space.xs, pointerEvents: "box-none" },
-  folded: { flexDirection: "row", alignItems: "center" },
+  dock: { position: "absolute", pointerEvents: "box-none" },
+  open: { padding: 8 },
+  stack: { alignItems: "flex-start", gap: space.xs, pointerEvents: "box-none" },
+  stackRight: { alignItems: "flex-end" },
+  caption: { alignSelf: "center" },
+  folded: { flexDirection: "row", alignItems: "center", padding: space.xs },
   reversed: { flexDirection: "row-reverse" },
   handleTarget: { alignItems: "center", justifyContent: "center" },
   handle: {

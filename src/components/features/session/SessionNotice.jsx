@@ -12,7 +12,7 @@ const ASKING = {
 };
 const RECONNECTING = {
   title: "Reconnecting",
-  detail: "Clicks and keys are paused until it is back.",
+  detail: "Input is paused until the Mac is back.",
 };
 const RESIZING = { title: "Updating the display" };
 const NEGOTIATING = { title: "Negotiating" };
