@@ -20,6 +20,7 @@ export class Depacketizer {
     this.capacity = gather.length / GATHER_WORDS;
     this.codec = codec;
     this.fragmentByte = null;
+    this.fragmentHeaderBytes = codec.headerBytes + 1;
     this.parameterSets = [];
     this.reset();
   }
@@ -39,18 +40,26 @@ export class Depacketizer {
     return this.invalid || this.unitEntry >= 0;
   }
 
+  /** A short cut through `add`, taken only if the payload continues a unit without ending it. */
+  addIfMiddle(start, end) {
+    const { ring, gather, entries } = this;
+    const data = start + this.fragmentHeaderBytes;
+    if (this.unitEntry < 0 || entries === this.capacity || data >= end) return false;
+    if (ring[start] !== this.fragmentByte || ring[data - 1] >= LAST_FRAGMENT) return false;
+    const at = entries * GATHER_WORDS;
+    gather[at] = data;
+    gather[at + 1] = end - data;
+    gather[at + 2] = 0;
+    this.entries = entries + 1;
+    this.unitLength += end - data;
+    return true;
+  }
+
   add(start, end) {
+    if (start === end) return;
     const { ring, codec } = this;
     const firstByte = ring[start];
     const body = start + codec.headerBytes;
-    // Nearly every packet is a fragment from the middle of the unit before it.
-    if (firstByte === this.fragmentByte && body < end && ring[body] < LAST_FRAGMENT) {
-      this.extendUnit(body + 1, end);
-    } else if (start < end) this.addOther(firstByte, start, body, end);
-  }
-
-  addOther(firstByte, start, body, end) {
-    const { ring, codec } = this;
     const type = unitType(codec, firstByte);
     if (type === codec.fragmentType && body < end) {
       this.fragmentByte = firstByte;

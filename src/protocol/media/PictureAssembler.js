@@ -18,7 +18,7 @@ export class PictureAssembler {
   constructor(picture, output) {
     this.picture = picture;
     this.output = output;
-    // Packets that could not be used on arrival, by index modulo the window.
+    // Packets that wait their turn, by index modulo the window.
     this.indexes = new Float64Array(WINDOW).fill(-1);
     this.positions = new Int32Array(WINDOW);
     this.starts = new Int32Array(WINDOW);
@@ -40,17 +40,21 @@ export class PictureAssembler {
 
   take(index, position, start, end, header, timestamp) {
     const { next } = this;
-    if (index < next) return;
-    if (index === next && index > this.highest && timestamp === this.timestamp) {
-      if (next > this.first && !this.complete) {
-        this.highest = index;
-        this.append(start, end, header);
-        if (this.complete) this.advance();
-        return;
-      }
-    }
+    // Nearly every packet is the next fragment from the middle of a unit.
+    if (
+      index === next &&
+      index > this.highest &&
+      timestamp === this.timestamp &&
+      (header & MARKER_BIT) === 0 &&
+      this.picture.addIfMiddle(start, end)
+    ) {
+      this.highest = index;
+      this.next = index + 1;
+    } else if (index >= next) this.hold(index, position, start, end, header, timestamp);
+  }
 
-    const inTurn = this.aligned && index === next && !this.complete;
+  hold(index, position, start, end, header, timestamp) {
+    const inTurn = this.aligned && index === this.next && !this.complete;
     if (!inTurn && this.picture.startsKey(start, end)) this.restartAt(index, true);
     else if (this.aligned && index - this.first >= WINDOW) this.abandon();
 
