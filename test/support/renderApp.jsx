@@ -37,6 +37,7 @@ jest.mock("expo-secure-store", () => ({
   deleteItemAsync: async (key) => void mockWorld.secrets.delete(key),
 }));
 jest.mock("@/src/services/companion", () => require("./loopbackCompanion").loopbackChannel());
+jest.mock("@/src/components/features/input/HardwareInput", () => require("react-native").View);
 jest.mock("@/src/services/posture", () => ({ watchPosture: () => () => {} }));
 jest.mock("@/src/services/clipboard", () => ({}));
 jest.mock("@/src/session/ClipboardSync", () => ({
