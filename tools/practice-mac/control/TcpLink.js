@@ -41,7 +41,7 @@ export class TcpLink {
     });
     socket.on("end", leave(true));
     socket.on("error", leave(false));
-    socket.on("close", leave(false));
+    socket.on("close", leave(true));
   }
 
   write(bytes) {

@@ -58,7 +58,10 @@ function challenge({ salt, iterations }, macPublic, flaw) {
 }
 
 function* bySrp(mac, connection, step) {
-  if (mac.faults.noSrp) throw new Mistake("unlistedSignIn", "SRP, although type 36 is not listed");
+  if (mac.faults.noSrp) {
+    connection.send(u32(1));
+    throw new Mistake("unlistedSignIn", "SRP, although type 36 is not listed");
+  }
   expectLength(step.bytes, 650, "The identity message");
   const identity = mac.identity.decrypt(step.reader.counted(2));
   if (!identity || mac.faults.unreadableIdentity) {
