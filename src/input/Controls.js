@@ -54,7 +54,9 @@ export class Controls {
 
   handle(deviceEvent) {
     const { clock, scroller } = this.#shared;
-    const event = deviceEvent.t === undefined ? { ...deviceEvent, t: clock.now() } : deviceEvent;
+    const event = { t: clock.now() };
+    // Events that came as JSON may say null for a field that they lack.
+    for (const [name, value] of Object.entries(deviceEvent)) event[name] = value ?? event[name];
     switch (event.type) {
       case "key":
         // Momentum under a new modifier would turn into zooming or a sideways scroll.

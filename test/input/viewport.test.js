@@ -33,7 +33,7 @@ function forEveryScene(check) {
     const pixel = { x: (desktop.width * share.x) / 100, y: (desktop.height * share.y) / 100 };
     check({ area, desktop, pixel, viewport: placePicture(area, desktop, pose) });
   });
-  fc.assert(property, { seed: 4, numRuns: 300 });
+  return fc.assert(property, { seed: 4, numRuns: 300 });
 }
 
 test("the picture is centred in what the insets leave", () => {
@@ -43,7 +43,7 @@ test("the picture is centred in what the insets leave", () => {
 });
 
 test("on each axis the picture is centred or covers the area, at a zoom from 1 to 4", () => {
-  forEveryScene(({ area, viewport }) => {
+  return forEveryScene(({ area, viewport }) => {
     assert.ok(viewport.zoom >= 1 && viewport.zoom <= 4);
     for (const [axis, size] of [
       ["x", "width"],
@@ -57,14 +57,14 @@ test("on each axis the picture is centred or covers the area, at a zoom from 1 t
 });
 
 test("a pixel maps to the view and back", () => {
-  forEveryScene(({ desktop, viewport, pixel }) => {
+  return forEveryScene(({ desktop, viewport, pixel }) => {
     const back = toDesktop(viewport, desktop, toView(viewport, desktop, pixel));
     assert.ok(Math.hypot(back.x - pixel.x, back.y - pixel.y) < NEAR);
   });
 });
 
 test("any pixel can be revealed without a change of zoom", () => {
-  forEveryScene(({ area, desktop, viewport, pixel }) => {
+  return forEveryScene(({ area, desktop, viewport, pixel }) => {
     const revealed = revealPixel(area, desktop, viewport, pixel, 40);
     const { x, y } = toView(revealed, desktop, pixel);
     assert.equal(revealed.zoom, viewport.zoom);
