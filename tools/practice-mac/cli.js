@@ -1,13 +1,6 @@
-import { createPrivateKey } from "node:crypto";
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
-import { homedir } from "node:os";
-import path from "node:path";
 import { parseArgs } from "node:util";
 import { PRACTICE_ACCOUNT, startPracticeMac } from "./index.js";
-import { generatePrivateKey } from "./signIn/HostKey.js";
-
-const STATE_HOME = process.env.XDG_STATE_HOME || path.join(homedir(), ".local", "state");
-const KEY_FILE = path.join(STATE_HOME, "remote-mac-screen-viewer", "practice-mac.pem");
+import { loadPrivateKey } from "./savedKey.js";
 
 const USAGE = `Usage: practice-mac [options]
 
@@ -38,19 +31,6 @@ const TEXTS = [
   "faults",
 ];
 const FLAGS = ["lenient", "animation", "unpaced", "help"];
-
-/** Viewers pin the host key, so it is kept from one run to the next. */
-function loadPrivateKey() {
-  if (!existsSync(KEY_FILE)) {
-    const draft = `${KEY_FILE}.${process.pid}`;
-    mkdirSync(path.dirname(KEY_FILE), { recursive: true });
-    writeFileSync(draft, generatePrivateKey().export({ type: "pkcs8", format: "pem" }), {
-      mode: 0o600,
-    });
-    renameSync(draft, KEY_FILE);
-  }
-  return createPrivateKey(readFileSync(KEY_FILE));
-}
 
 function numberFlag(values, name, limit) {
   if (values[name] === undefined) return undefined;

@@ -17,14 +17,11 @@ const TINTS = ["#e8684a", "#f2b04e", "#58b09c", "#6c7bd9"];
 const wrap = (value, count) => ((value % count) + count) % count;
 
 function drawFrame(brush, rect, title) {
-  for (const spread of [6, 3, 1]) {
-    const grown = { width: rect.width + 2 * spread, height: rect.height + 3 * spread };
-    brush.fill(
-      { x: rect.x - spread, y: rect.y - spread / 2, ...grown },
-      "#0b0e2414",
-      RADIUS + spread,
-    );
-  }
+  brush.fill(
+    { ...rect, x: rect.x - 1, width: rect.width + 2, height: rect.height + 4 },
+    "#0b0e2440",
+    RADIUS + 1,
+  );
   brush.fill(rect, COLOURS.paper, RADIUS);
   brush.fill({ ...rect, height: TITLE_HEIGHT }, COLOURS.bar, [RADIUS, RADIUS, 0, 0]);
   const middle = rect.y + TITLE_HEIGHT / 2;

@@ -9,21 +9,20 @@ export const openSound = openToneEncoder;
 export function openPictures({ desktop, clock }, format) {
   const { width, strips, drawsCursor } = format;
   const height = strips > 1 ? stripHeight(format.height) : format.height;
-  const stripBytes = 4 * width * height;
   const encoder = openVideoEncoder({ ...format, height, tuning: `qp=20:ref=${strips}` });
   const painter = new Painter(desktop, { width, height: height * strips, drawsCursor });
-  let lastPixels = null;
   let work = Promise.resolve();
 
   async function encodeChanges(wantsKeyFrame) {
-    const [before, pixels] = [lastPixels, painter.paint(clock.now())];
-    lastPixels = pixels;
+    const areas = painter.paint(clock.now());
     const pictures = [];
     for (let strip = 0; strip < strips; strip++) {
-      const cut = (all) => all.subarray(strip * stripBytes, (strip + 1) * stripBytes);
-      if (!wantsKeyFrame && cut(pixels).equals(cut(before))) continue;
+      const [top, bottom] = [strip * height, (strip + 1) * height];
+      const hasChanged = areas.some((area) => area.y < bottom && area.y + area.height > top);
+      if (!wantsKeyFrame && !hasChanged) continue;
       const isKey = wantsKeyFrame && strip === 0;
-      pictures.push({ strip, isKey, units: splitUnits(await encoder.encode(cut(pixels), isKey)) });
+      const pixels = painter.pixels.subarray(4 * width * top, 4 * width * bottom);
+      pictures.push({ strip, isKey, units: splitUnits(await encoder.encode(pixels, isKey)) });
     }
     return pictures;
   }
