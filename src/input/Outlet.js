@@ -83,11 +83,16 @@ export class Outlet {
   }
 
   #noteRelease(id, stillDown, method, message) {
+    // Moved to the end, so that the oldest are always first.
+    this.#releases.delete(id);
     this.#releases.set(id, { method, message, sentAt: stillDown ? Infinity : this.#clock.now() });
   }
 
   #forgetOldReleases() {
     const oldest = this.#clock.now() - DOUBTFUL_MS;
-    for (const [id, { sentAt }] of this.#releases) if (sentAt < oldest) this.#releases.delete(id);
+    for (const [id, { sentAt }] of this.#releases) {
+      if (sentAt < oldest) this.#releases.delete(id);
+      else if (sentAt !== Infinity) break;
+    }
   }
 }

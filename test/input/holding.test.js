@@ -92,7 +92,7 @@ test("releases that an outage may have swallowed are sent again, and older ones 
   mac.take();
   mac.pointers.length = 0;
   input.setLive(true);
-  assert.equal(mac.take(), "Command↑ s↑");
+  assert.equal(mac.take(), "s↑ Command↑");
   assert.deepEqual(mac.pointers, [{ x: 7, y: 8, buttons: 0, clicks: 1 }]);
 });
 

@@ -39,13 +39,14 @@ export async function connectInput(
  * rules are on virtual time. `await seen()` gives what the Mac has logged since the last call.
  */
 export async function typingRig(t, { layout, platform = "ios", size, view } = {}) {
-  let session;
-  t.after(() => session?.end());
+  // Hooks run in the order given, and the session must leave before the Mac closes.
+  const sessions = [];
+  t.after(() => sessions[0]?.end());
   const mac = await withPracticeMac(t, { layout });
   const clock = new FakeClock();
   const options = { clock, platform, size: size ?? { width: 1200, height: 800, scale: 1 }, view };
-  const connection = await connectInput(mac, options);
-  session = connection.session;
+  const { session, input } = await connectInput(mac, options);
+  sessions.push(session);
 
   let read = 0;
   async function seen() {
@@ -65,7 +66,6 @@ export async function typingRig(t, { layout, platform = "ios", size, view } = {}
   }
 
   await seen();
-  const { input } = connection;
   return { mac, session, input, clock, hands: new Hands(input, clock), seen, finish };
 }
 
