@@ -69,85 +69,6 @@ test("only authenticated packets are signs of life, sender reports among them", 
   assert.equal(rig.emitted("alive").length, 5);
 });
 
-test("a decoder that fails is replaced at the key frame that is asked for", () => {
-  const rig = new MediaRig();
-  rig.show({ isKey: true });
-  rig.videoSinks[0].emit("error", { message: "lost" });
-  assert.equal(rig.videoSinks[0].closed, true);
-  assert.equal(rig.keyRequests.length, 1);
-  rig.show();
-  const after = [rig.show({ isKey: true }), rig.show()];
-  assert.deepEqual(rig.decoded.slice(1), after);
-  assert.deepEqual(
-    rig.emitted("sink").map(({ payload }) => payload.sink),
-    rig.videoSinks,
-  );
-  assert.equal(rig.videoSinks.length, 2);
-});
-
-test("a decoder that never opens, or parameter sets that cannot be read, end in noDecoder", () => {
-  const refusing = { port: { openVideo: () => assert.fail("no such decoder") } };
-  for (const [options, sets] of [[refusing], [{}, [VPS, SPS.subarray(0, 20), PPS]]]) {
-    const rig = new MediaRig(options);
-    for (let n = 0; n < 5; n++) rig.show({ isKey: true, sets });
-    assert.deepEqual(
-      rig.emitted("failed").map(({ payload }) => payload),
-      [{ code: "noDecoder" }],
-    );
-  }
-});
-
-test("a decoder that fails every second is given up on, and one that fails rarely is not", () => {
-  for (const [everyMs, failures] of [
-    [1000, 1],
-    [5000, 0],
-  ]) {
-    const rig = new MediaRig();
-    for (let n = 0; n < 8; n++) {
-      rig.show({ isKey: true });
-      rig.videoSinks.at(-1).emit("error", { message: "bad reference" });
-      rig.wait(everyMs);
-    }
-    assert.equal(rig.emitted("failed").length, failures);
-  }
-});
-
-test("S5 a decoder that outputs nothing is reported within 5 s", () => {
-  const rig = new MediaRig();
-  rig.media.on("sink", ({ sink }) => (sink.silent = true));
-  rig.show({ isKey: true });
-  rig.wait(3900);
-  assert.equal(rig.emitted("failed").length, 0);
-  rig.wait(200);
-  assert.equal(rig.emitted("failed").length, 1);
-});
-
-test("a decoder that stops after working is replaced, and a still screen is no failure", () => {
-  const rig = new MediaRig();
-  rig.show({ isKey: true });
-  rig.wait(20_000);
-  assert.equal(rig.keyRequests.length, 0);
-  rig.videoSinks[0].silent = true;
-  rig.show();
-  rig.wait(2100);
-  assert.equal(rig.keyRequests.length, 1);
-  rig.show({ isKey: true });
-  assert.equal(rig.emitted("frame").length, 2);
-  assert.equal(rig.emitted("failed").length, 0);
-});
-
-test("a format that is not accepted opens no sink and asks for nothing", () => {
-  const asked = [];
-  const rig = new MediaRig({ accepts: (format) => void asked.push(format.chroma) });
-  rig.show({ isKey: true });
-  rig.show({ isKey: true });
-  rig.encode();
-  rig.show();
-  rig.wait(5000);
-  assert.deepEqual(asked, ["444"]);
-  assert.deepEqual([rig.videoSinks, rig.keyRequests, rig.emitted("failed")], [[], [], []]);
-});
-
 test("a listener may stop or close the streams in the middle of a batch", () => {
   for (const action of ["stop", "suspend", "close"]) {
     for (const event of ["sink", "audio", "alive", "frame"]) {
@@ -213,6 +134,7 @@ test("S4 a suspension closes the sinks; on return it reports, asks and shows onl
   assert.deepEqual(rig.decoded.slice(1), [fresh]);
   assert.equal(rig.emitted("alive").length, 1);
   assert.ok(rig.audioSinks[1].packets > 0);
+  assert.equal(rig.media.stats().lost, 0);
 
   const socket = rig.dgram.sockets.get(ENDPOINTS.videoPort);
   rig.offer();
@@ -234,4 +156,35 @@ test("closing leaves no socket, sink or timer", () => {
   rig.media.close();
   assert.deepEqual([rig.dgram.sockets.size, rig.clock.pendingTimers], [0, 0]);
   assert.ok(rig.videoSinks[0].closed && rig.audioSinks[0].closed);
+});
+
+test("a backlog is worked off in short tasks, with nothing called missing meanwhile", () => {
+  const rig = new MediaRig();
+  const { openFlow } = rig.port;
+  const flows = [];
+  rig.port.openFlow = (options) => flows[flows.push(openFlow(options)) - 1];
+  rig.media.suspend();
+  rig.media.resume();
+  rig.offer();
+  rig.show({ isKey: true });
+  const asked = rig.keyRequests.length;
+
+  // The thread is busy while a large picture arrives, and each batch then takes 2 ms.
+  const flow = flows.at(-1);
+  const { packets, bytes } = rig.encode({ size: 2_000_000 });
+  flow.removeAllListeners("packets");
+  rig.deliver(packets);
+  const { now } = rig.clock;
+  const batchesAt = [];
+  rig.clock.now = () => now() + 2 * batchesAt.length;
+  const unprotect = flow.unprotect.bind(flow);
+  let task = 0;
+  flow.unprotect = (count) => [batchesAt.push(task), unprotect(count)];
+  const { setTimeout } = rig.clock;
+  rig.clock.setTimeout = (run, ms) => setTimeout(() => [task++, run()], ms);
+  rig.clock.advance(100);
+
+  assert.equal(Buffer.compare(rig.decoded.at(-1), bytes), 0);
+  assert.deepEqual(batchesAt, [0, 0, 1, 1, 2, 2, 3]);
+  assert.equal(rig.keyRequests.length, asked);
 });

@@ -21,6 +21,8 @@ export class MediaFlow {
   #incoming = null;
   #outgoing = null;
   #lost = 0;
+  // Packets that passed while nobody was listening are not lost.
+  #passedOver = 0;
 
   healthy = true;
   /** When the newest authenticated RTP packet arrived, and the newest of any kind. */
@@ -42,7 +44,7 @@ export class MediaFlow {
     this.#receiver = new SrtpReceiver(this.flow, this.#crypto, receiveKey);
     this.#incoming = new Srtcp(this.#crypto, receiveKey);
     this.#outgoing = new Srtcp(this.#crypto, sendKey);
-    this.#lost = 0;
+    this.#lost = this.#passedOver = 0;
   }
 
   /** Throws away what is queued. Later packets go to `consumer`, or nowhere if it is null. */
@@ -67,7 +69,10 @@ export class MediaFlow {
       const count = Math.min(waiting, BATCH_PACKETS);
       const lastSlot = receiver.read(this.#cursor, count);
       if (receiver.consumer !== consumer) return true;
-      if (lastSlot >= 0) this.heardAt = this.packetAt = this.arrivalOf(lastSlot);
+      if (lastSlot >= 0) {
+        if (this.packetAt === -Infinity) this.#passedOver = this.#sum("missing") - this.#lost;
+        this.heardAt = this.packetAt = this.arrivalOf(lastSlot);
+      }
       for (let at = 0; at < receiver.controlSlots.length; at++) {
         this.#readControl(receiver.controlSlots[at], consumer);
       }
@@ -95,21 +100,18 @@ export class MediaFlow {
 
   /** Counts under the current keys. */
   get totals() {
-    const { bytes, sources } = this.#receiver;
-    let packets = 0;
-    let missing = 0;
-    for (const source of sources.values()) {
-      packets += source.received;
-      missing += source.missing;
-    }
-    this.#lost = Math.max(this.#lost, missing);
-    return { packets, bytes, lost: this.#lost };
+    this.#lost = Math.max(this.#lost, this.#sum("missing") - this.#passedOver);
+    return { packets: this.#sum("received"), bytes: this.#receiver.bytes, lost: this.#lost };
   }
 
   close() {
     if (this.#receiver) this.#receiver.consumer = null;
     this.#unsubscribe.forEach((unsubscribe) => unsubscribe());
     this.flow.close();
+  }
+
+  #sum(count) {
+    return [...this.#receiver.sources.values()].reduce((sum, source) => sum + source[count], 0);
   }
 
   #readControl(slot, consumer) {
