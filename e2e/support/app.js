@@ -32,15 +32,11 @@ export const waitForPicture = (page) =>
     "the first picture",
   );
 
-/** Taps the practice Mac, takes the virtual display if asked, and waits for its picture. */
 async function connect(page) {
   await page
     .getByRole("button", { name: /^Practice Mac/ })
     .first()
     .click();
-  const virtualDisplay = page.getByRole("button", { name: /virtual display/i });
-  await virtualDisplay.or(macScreen(page)).first().waitFor();
-  if (await virtualDisplay.isVisible()) await virtualDisplay.click();
   await waitForPicture(page);
 }
 
@@ -48,8 +44,13 @@ async function connect(page) {
  * The browser build in Chromium, with a bridge and a practice Mac in this process. When the test
  * ends all are closed, and it fails on any violation at the Mac or uncaught error in a page.
  */
-export async function openApp(t, { size, touch, practiceMac = {}, bonjour = false } = {}) {
-  const mac = practiceMac ? await startPracticeMac({ paced: false, ...practiceMac }) : undefined;
+export async function openApp(t, { practiceMac = {}, ...options } = {}) {
+  const mac = practiceMac ? await startPracticeMac(practiceMac) : undefined;
+  return openAppFor(t, mac, options);
+}
+
+/** The same for a Mac that is already running, which is closed with the rest. */
+export async function openAppFor(t, mac, { size, touch, bonjour = false } = {}) {
   const bridge = await startBridge({ webDirectory: WEB_DIRECTORY, practiceMac: mac, bonjour });
   const launching = launchBrowser();
   const pageErrors = [];

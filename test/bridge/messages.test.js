@@ -39,15 +39,15 @@ function decodesOrRefuses(bytes) {
   }
 }
 
-test("any plain data with bytes in it comes back the same", () => {
-  fc.assert(
+test("any plain data with bytes in it comes back the same", async () => {
+  await fc.assert(
     fc.property(data, (value) => assert.deepEqual(decodeMessage(encodeMessage(value)), value)),
     SEEDED,
   );
 });
 
-test("a damaged message is decoded or refused, and nothing else", () => {
-  fc.assert(
+test("a damaged message is decoded or refused, and nothing else", async () => {
+  await fc.assert(
     fc.property(data, fc.nat(), fc.nat(255), (value, at, byte) => {
       const bytes = encodeMessage(value);
       bytes[at % bytes.length] = byte;
@@ -55,7 +55,7 @@ test("a damaged message is decoded or refused, and nothing else", () => {
     }),
     SEEDED,
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.json(), fc.uint8Array(), (json, blob) =>
       decodesOrRefuses(framed(json, ...blob)),
     ),

@@ -83,7 +83,7 @@ test("a bad replay line is named by its number, and not quoted", (t) => {
   assert.throws(() => readReplay(path.join(folder, "none")), refusal(/does not exist/));
 });
 
-test("any replay file is read or refused, and nothing else", () => {
+test("any replay file is read or refused, and nothing else", async () => {
   const event = fc.record({
     t: fc.nat(),
     type: fc.constantFrom("key", "touch", "scroll"),
@@ -94,7 +94,7 @@ test("any replay file is read or refused, and nothing else", () => {
     fc.uint8Array(),
     fc.oneof(fc.jsonValue(), event).map((value) => Buffer.from(JSON.stringify(value))),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(file, (bytes) => {
       try {
         assert.ok(Array.isArray(parseReplay(bytes)));

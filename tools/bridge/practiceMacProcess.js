@@ -1,6 +1,7 @@
 // The practice Mac of `npm start`. Encoding has a process of its own, so it never delays the bridge.
-import { startPracticeMac } from "../practice-mac/index.js";
 import { SIGNALS } from "../launcher/programs.js";
+import { startPracticeMac } from "../practice-mac/index.js";
+import { loadPrivateKey } from "../practice-mac/savedKey.js";
 import { onUsualPort } from "./usualPort.js";
 
 const USUAL_PORT = 5990;
@@ -11,6 +12,6 @@ for (const signal of SIGNALS) process.on(signal, () => {});
 process.on("disconnect", () => process.exit());
 
 const { host, port, user, password } = await onUsualPort(USUAL_PORT, (portNumber) =>
-  startPracticeMac({ port: portNumber, paced: true }),
+  startPracticeMac({ port: portNumber, paced: true, privateKey: loadPrivateKey() }),
 );
 process.send({ host, port, user, password });

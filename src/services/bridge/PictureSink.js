@@ -1,5 +1,8 @@
 import { Emitter } from "../../utils/Emitter.js";
 
+/** A Mac's pictures are in Display P3, and an sRGB canvas would clip them. */
+export const CANVAS_OPTIONS = { alpha: false, colorSpace: "display-p3" };
+
 /** The page's video sink: holds a connection's newest picture, and emits "picture" for each. */
 export class PictureSink extends Emitter {
   /** A VideoFrame, a canvas once the connection is over, or null before the first. */
@@ -26,7 +29,7 @@ export class PictureSink extends Emitter {
     this.#frozen = true;
     if (!frame) return;
     this.picture = new OffscreenCanvas(this.width, this.height);
-    this.picture.getContext("2d").drawImage(frame, 0, 0);
+    this.picture.getContext("2d", CANVAS_OPTIONS).drawImage(frame, 0, 0);
     frame.close();
   }
 }

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { CANVAS_OPTIONS } from "@/src/services/bridge/PictureSink";
 
 const LAYER = { position: "absolute", left: 0, top: 0, transformOrigin: "0 0" };
 const PICTURE = { ...LAYER, width: "100%", height: "100%", objectFit: "contain" };
@@ -37,7 +38,7 @@ export default function PictureView({ ref, sink, style }) {
   useEffect(() => {
     if (!sink) return undefined;
     const canvas = pictureRef.current;
-    const context = canvas.getContext("2d", { alpha: false });
+    const context = canvas.getContext("2d", CANVAS_OPTIONS);
     const draw = () => {
       resize(canvas, sink);
       context.drawImage(sink.picture, 0, 0);
