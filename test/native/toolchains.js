@@ -54,7 +54,7 @@ export function installMissingCompilers() {
 export function withKotlin(...command) {
   const java = path.join(KOTLIN, "lib/jvm");
   const searchPath = [`${java}/bin`, `${KOTLIN}/bin`, process.env.PATH].join(path.delimiter);
-  return ["env", `JAVA_HOME=${java}`, `PATH=${searchPath}`, ...command];
+  return ["env", `CONDA_PREFIX=${KOTLIN}`, `JAVA_HOME=${java}`, `PATH=${searchPath}`, ...command];
 }
 
 const ENTER_SWIFT_ROOT = `
