@@ -147,13 +147,18 @@ export class Desktop {
   }
 
   #onSessionStatus(code) {
-    const { report, fail } = this.#context;
+    const { fail } = this.#context;
     if (code === Status.ended) fail(new LinkError("endedByMac"));
     else if (code === Status.watchOnly && !this.input) fail(new LinkError("watchOnly"));
-    else if (code === Status.watchOnly) report("control", false);
-    else if (code === Status.mayControl) report("control", true);
+    else if (code === Status.watchOnly) this.#setMayControl(false);
+    else if (code === Status.mayControl) this.#setMayControl(true);
     else if (code === Status.displaysAsleep) this.stream.setAsleep(true);
     else if (code === Status.displaysAwake) this.stream.setAsleep(false);
+  }
+
+  #setMayControl(mayControl) {
+    this.input?.setMayControl(mayControl);
+    this.#context.report("control", mayControl);
   }
 
   #onStatus(code) {

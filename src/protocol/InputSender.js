@@ -20,6 +20,7 @@ export class InputSender {
   #lastEventAt;
   #heldKeys = new Map();
   #lastPointer = null;
+  #mayControl = true;
 
   constructor({ channel, clock, encrypt, takesGestures }) {
     this.#channel = channel;
@@ -35,7 +36,15 @@ export class InputSender {
     this.key({ ...SHIFT, down: false });
   }
 
+  /** A Mac that only lets us watch drops releases too, so those are made up for afterwards. */
+  setMayControl(mayControl) {
+    const isRegained = mayControl && !this.#mayControl;
+    this.#mayControl = mayControl;
+    if (isRegained) this.releaseAll();
+  }
+
   key(event) {
+    if (!this.#mayControl) return;
     const name = Number.isInteger(event.keyCode) ? `code ${event.keyCode}` : event.keysym;
     if (event.down) this.#heldKeys.set(name, event);
     else this.#heldKeys.delete(name);
@@ -43,6 +52,7 @@ export class InputSender {
   }
 
   pointer(event) {
+    if (!this.#mayControl) return;
     this.#lastPointer = event;
     this.#sendWrapped(pointerEvent, this.#clamped(event));
   }
@@ -76,7 +86,7 @@ export class InputSender {
   }
 
   #sendGesture(build, event) {
-    if (!this.#takesGestures) return;
+    if (!this.#takesGestures || !this.#mayControl) return;
     for (const message of build(this.#clamped(event))) this.#channel.send(message);
   }
 }

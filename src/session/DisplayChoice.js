@@ -7,7 +7,9 @@ const SETTLE_MS = 400;
 const NOTICES = {
   sizeRefused: "The Mac refused that size, so the display is now Native.",
   sizeChosenByMac: "The Mac refused that size and chose its own.",
+  sizeUndecodable: "This device can't decode that size, so the display is now Native.",
 };
+const notice = (code) => ({ code, message: NOTICES[code] });
 
 /** Which desktop size is wanted. Calls `onSettled` once the choice has stopped changing. */
 export class DisplayChoice {
@@ -50,13 +52,21 @@ export class DisplayChoice {
   onRefused(size = this.#requested) {
     const isOutdated = this.#timer.running || !isSameSize(size, this.#requested);
     if (isOutdated) return null;
-    const canFallBack = !this.#wish.size && this.#wish.presetId !== "native";
-    if (canFallBack) this.#wish.presetId = "native";
-    const code = canFallBack ? "sizeRefused" : "sizeChosenByMac";
-    return { code, message: NOTICES[code] };
+    return this.#fallBack("sizeRefused") ?? notice("sizeChosenByMac");
+  }
+
+  /** The same for a size that the decoder took but could not show. Null if none is smaller. */
+  onUndecodable() {
+    return this.#fallBack("sizeUndecodable");
   }
 
   close() {
     this.#timer.stop();
+  }
+
+  #fallBack(code) {
+    if (this.#wish.size || this.#wish.presetId === "native") return null;
+    this.#wish.presetId = "native";
+    return notice(code);
   }
 }

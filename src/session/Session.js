@@ -1,15 +1,13 @@
 import { Timer } from "../utils/clock.js";
 import { Emitter } from "../utils/Emitter.js";
 import { describeFailure } from "../utils/errors.js";
+import { Attempt } from "./Attempt.js";
 import { DisplayChoice } from "./DisplayChoice.js";
 import { isWorthRetrying, RETRY_WAITS_MS } from "./retries.js";
-import { IDLE_SNAPSHOT, SNAPSHOT_UPDATES } from "./snapshot.js";
-import { rateMeter } from "./statistics.js";
-import { Watchdog } from "./Watchdog.js";
+import { IDLE_SNAPSHOT } from "./snapshot.js";
 
 const SUSPENSION_MS = 30_000;
 const SIGN_IN_STATES = ["connecting", "authenticating", "negotiating"];
-const PASSED_ON = ["step", "cursor", "keyboard", "clipboard"];
 
 /**
  * One stay at a Mac, across as many connections as it takes. Used once.
@@ -25,17 +23,13 @@ export class Session extends Emitter {
   #clock;
   #options = null;
   #display = null;
-  #watchdog;
   /** The wait for the next attempt, or for the end of a suspension. */
   #timer;
-  #link = null;
-  #unsubscribe = [];
+  #attempt = null;
   #linksLeft = Promise.resolve();
-  /** "opening" until the link's first picture; "restarting" while it starts its stream afresh. */
-  #linkPhase = "opening";
   #hasStreamed = false;
   #inBackground = false;
-  #attempts = 0;
+  #retries = 0;
   #wasDropped = false;
 
   constructor({ createLink, clock }) {
@@ -43,11 +37,6 @@ export class Session extends Emitter {
     this.#createLink = createLink;
     this.#clock = clock;
     this.#timer = new Timer(clock);
-    this.#watchdog = new Watchdog({
-      clock,
-      onStreamLost: () => this.#restartStream(),
-      onLinkLost: () => this.#onFailure(describeFailure("connectionLost")),
-    });
   }
 
   /** `host` may be a function, asked again at each attempt, because addresses move. */
@@ -97,25 +86,22 @@ export class Session extends Emitter {
   suspend() {
     if (this.#inBackground || this.#isOver) return;
     this.#inBackground = true;
-    if (this.#hasStreamed) this.#enter("suspended", { suspendedAt: this.#clock.wall() });
-    this.#link?.suspend();
-    this.#watchdog.stop();
-    if (this.#hasStreamed) this.#timer.start(SUSPENSION_MS, () => this.#dropLink());
+    if (this.#hasStreamed) this.#enterSuspended();
+    this.#attempt?.suspend();
   }
 
   resume() {
     if (!this.#inBackground || this.#isOver) return;
     this.#inBackground = false;
-    if (!this.#hasStreamed) return this.#link?.resume();
+    if (!this.#hasStreamed) return this.#attempt?.resume();
     // Timers stand still in the background, so the time away is read from the wall clock.
     if (this.#clock.wall() - this.snapshot.suspendedAt > SUSPENSION_MS) this.#dropLink();
     this.#timer.stop();
-    this.#attempts = 0;
-    if (!this.#link) return this.#retryLater();
-    this.#link.resume();
-    if (this.#linkPhase === "streaming") this.#enterStreaming();
+    this.#retries = 0;
+    if (!this.#attempt) return this.#retryLater();
+    this.#attempt.resume();
+    if (this.#attempt.phase === "streaming") this.#enterStreaming();
     else this.#enter("reconnecting");
-    if (this.#linkPhase !== "opening") this.#watchdog.startAfterReturn();
   }
 
   /** Ends the session, or cancels it at any step. Resolves once the Mac has been left. */
@@ -144,6 +130,10 @@ export class Session extends Emitter {
     await this.#liveLink?.sendClipboard(item);
   }
 
+  get #link() {
+    return this.#attempt?.link;
+  }
+
   get #liveLink() {
     return this.snapshot.state === "streaming" ? this.#link : null;
   }
@@ -155,9 +145,7 @@ export class Session extends Emitter {
   #connect() {
     const { host, port, credentials, clipboardSync, ...options } = this.#options;
     const link = this.#createLink();
-    this.#link = link;
-    this.#linkPhase = "opening";
-    this.#follow(link);
+    this.#attempt = new Attempt(link, this.#clock, this.#listeners);
     link.connect(typeof host === "function" ? host() : host, port, credentials, {
       display: this.snapshot.displayMode === "virtual" ? this.#display.request() : null,
       displayId: options.displayId,
@@ -170,63 +158,45 @@ export class Session extends Emitter {
     if (this.#inBackground) link.suspend();
   }
 
-  #follow(link) {
-    const measure = rateMeter(this.#clock);
-    const handlers = {
-      state: (state) => this.#onLinkState(state),
-      error: (failure) => this.#onFailure(failure),
-      alive: () => this.#watchdog.onPacket(),
-      heartbeat: () => this.#watchdog.onHeartbeat(),
-      frame: (frame) => this.#onFrame(frame),
-      stats: (totals) => this.emit("stats", measure(totals)),
-      settled: ({ size, refused }) => refused && this.#onSizeRefused(size),
-      busy: (busy) => {
-        this.#watchdog.setBusy(busy);
-        if (!busy) this.#update({ resizing: false });
-      },
-      signedIn: ({ hostKey }) => {
-        this.#options.hostKey = hostKey;
-        this.emit("signedIn", { hostKey });
-      },
-    };
-    for (const event of PASSED_ON) handlers[event] = (payload) => this.emit(event, payload);
-    for (const [event, change] of Object.entries(SNAPSHOT_UPDATES)) {
-      handlers[event] = (payload) => this.#update(change(payload, this.snapshot));
-    }
-    this.#unsubscribe = Object.entries(handlers).map(([event, handle]) => link.on(event, handle));
-  }
+  #listeners = {
+    emit: (event, payload) => this.emit(event, payload),
+    update: (change) => this.#update(change(this.snapshot)),
+    onStreamStarted: () => this.#onStreamStarted(),
+    onSizeRefused: (size) => this.#tell(this.#display.onRefused(size)),
+    onFailure: (failure) => this.#onFailure(failure),
+    onLinkLost: () => this.#onFailure(describeFailure("connectionLost")),
+    onProgress: (state) => {
+      if (!this.#hasStreamed && SIGN_IN_STATES.includes(state)) this.#update({ state });
+    },
+    onSignedIn: ({ hostKey }) => {
+      this.#options.hostKey = hostKey;
+      this.emit("signedIn", { hostKey });
+    },
+    onStreamLost: () => {
+      this.#wasDropped = true;
+      this.#enter("reconnecting");
+    },
+  };
 
   #dropLink() {
-    const link = this.#link;
-    this.#link = null;
-    this.#watchdog.stop();
-    this.#watchdog.setBusy(false);
-    for (const unsubscribe of this.#unsubscribe.splice(0)) unsubscribe();
-    if (link) this.#linksLeft = Promise.all([this.#linksLeft, link.disconnect()]).then(() => {});
+    const attempt = this.#attempt;
+    this.#attempt = null;
+    if (attempt) this.#linksLeft = Promise.all([this.#linksLeft, attempt.leave()]).then(() => {});
     this.#update({ waitingForPermission: false, resizing: false, watchOnly: false });
   }
 
-  #onLinkState(state) {
-    if (state === "streaming") this.#onStreamStarted();
-    else if (!this.#hasStreamed && SIGN_IN_STATES.includes(state)) this.#update({ state });
-  }
-
-  #onFrame(frame) {
-    this.#watchdog.onPicture();
-    if (this.#linkPhase === "restarting") this.#onStreamStarted();
-    this.emit("frame", frame);
-  }
-
   #onStreamStarted() {
-    this.#linkPhase = "streaming";
-    this.#attempts = 0;
-    if (this.#inBackground && this.#hasStreamed) return;
+    const isFirst = !this.#hasStreamed;
     this.#hasStreamed = true;
-    this.#watchdog.start();
+    this.#retries = 0;
+    if (this.#inBackground) return isFirst && this.#enterSuspended();
+    this.#attempt.watchdog.start();
     this.#enterStreaming();
-    if (!this.#inBackground) return;
-    this.#inBackground = false;
-    this.suspend();
+  }
+
+  #enterSuspended() {
+    this.#timer.start(SUSPENSION_MS, () => this.#dropLink());
+    this.#enter("suspended", { suspendedAt: this.#clock.wall() });
   }
 
   #enterStreaming() {
@@ -236,26 +206,23 @@ export class Session extends Emitter {
     this.#applySize();
   }
 
-  #restartStream() {
-    this.#wasDropped = true;
-    this.#linkPhase = "restarting";
-    this.#watchdog.setBusy(true);
-    this.#enter("reconnecting");
-    this.#link?.restartStream();
-  }
-
   #onFailure(failure) {
+    const isVirtual = this.snapshot.displayMode === "virtual";
+    if (failure.decoderFailed && isVirtual && this.#tell(this.#display.onUndecodable())) {
+      return this.#startAfresh();
+    }
     if (!this.#hasStreamed || !isWorthRetrying(failure)) return this.#finish("failed", failure);
-    // A Mac that never answers a resize has refused it; asking again would stall again.
-    if (failure.code === "displayStalled" && this.snapshot.resizing) this.#onSizeRefused();
+    // A Mac that is there but never answers a resize has refused it, and would again.
+    const ignoredResize = failure.code === "displayStalled" && this.snapshot.resizing;
+    if (ignoredResize && this.#attempt.watchdog.tcpIsAlive) this.#tell(this.#display.onRefused());
     if (this.#inBackground) return this.#dropLink();
-    if (this.#attempts === RETRY_WAITS_MS.length) return this.#finish("failed", failure);
+    if (this.#retries === RETRY_WAITS_MS.length) return this.#finish("failed", failure);
     this.#retryLater();
   }
 
   #retryLater() {
     this.#wasDropped = true;
-    this.#reconnectAfter(RETRY_WAITS_MS[this.#attempts++]);
+    this.#reconnectAfter(RETRY_WAITS_MS[this.#retries++]);
   }
 
   #reconnectAfter(ms) {
@@ -278,6 +245,10 @@ export class Session extends Emitter {
   #setDisplayMode(displayMode) {
     if (this.#isOver || displayMode === this.snapshot.displayMode) return;
     this.#update({ displayMode });
+    this.#startAfresh();
+  }
+
+  #startAfresh() {
     if (this.snapshot.state === "suspended") this.#dropLink();
     else this.#reconnectAfter(0);
   }
@@ -290,12 +261,13 @@ export class Session extends Emitter {
     this.#link?.setPreset(size.width, size.height, size.scale);
   }
 
-  #onSizeRefused(size) {
-    const notice = this.#display.onRefused(size);
-    if (!notice) return;
+  /** Shows what the display choice made of a size that did not work, if anything. */
+  #tell(notice) {
+    if (!notice) return false;
     this.#update({ presetId: this.#display.presetId });
     this.emit("notice", notice);
     this.#applySize();
+    return true;
   }
 
   #finish(state, error = null) {

@@ -3,6 +3,8 @@ import { Timer } from "../utils/clock.js";
 const SILENCE_MS = 5000;
 // While the stream is rightly quiet, only TCP shows life: a heartbeat about every 2 s.
 const BUSY_SILENCE_MS = 15_000;
+// Less than the silence, since a heartbeat from just before the packets stopped proves nothing.
+const RECENT_HEARTBEAT_MS = 4000;
 const RETURN_PACKET_MS = 200;
 const RETURN_KEY_FRAME_MS = 2000;
 
@@ -28,6 +30,10 @@ export class Watchdog {
     this.#silence = new Timer(clock);
     this.#returnPacket = new Timer(clock);
     this.#returnKeyFrame = new Timer(clock);
+  }
+
+  get tcpIsAlive() {
+    return this.#clock.now() - this.#heardAt < RECENT_HEARTBEAT_MS;
   }
 
   start() {
@@ -78,10 +84,8 @@ export class Watchdog {
   #rearm() {
     if (!this.#watching) return;
     if (this.#busy) return this.#silence.start(BUSY_SILENCE_MS, this.#onLinkLost);
-    this.#silence.start(SILENCE_MS, () => {
-      // A heartbeat from just before the packets stopped proves nothing.
-      const tcpIsAlive = this.#clock.now() - this.#heardAt < SILENCE_MS * 0.8;
-      (tcpIsAlive ? this.#onStreamLost : this.#onLinkLost)();
-    });
+    this.#silence.start(SILENCE_MS, () =>
+      this.tcpIsAlive ? this.#onStreamLost() : this.#onLinkLost(),
+    );
   }
 }

@@ -95,6 +95,9 @@ test("the best flavour within the limit is taken", async () => {
   const byTag = flavour("", small, ["public.mime-type", "image/png"]);
   assert.deepEqual(await receive(messageOf([byTag])), png);
   assert.deepEqual(await receive(messageOf([flavour("public.png", huge)])), [{ kind: "tooLarge" }]);
+  const captioned = (text) => messageOf([flavour("public.utf8-plain-text", toUtf8(text)), pair[1]]);
+  assert.deepEqual(await receive(captioned("https://example.com/a.png")), png);
+  assert.deepEqual(await receive(captioned("A table")), [{ kind: "text", text: "A table" }]);
   const marked = flavour("public.utf16-plain-text", fromHex("fffe68006900"));
   assert.deepEqual(await receive(messageOf([marked])), [{ kind: "text", text: "hi" }]);
 });

@@ -4,9 +4,10 @@ import { MAX_CLIPBOARD_BYTES } from "../linkInterface.js";
 
 const TEXT_STEP = 128 * 1024;
 const MAX_LABEL_BYTES = 1024;
+const BARE_LINK = /^https?:\/\/\S{1,4096}$/;
 
 const image = (type) => ({ name: `public.${type}`, mime: `image/${type}`, type });
-/** Best first. Text wins, because a copied document often carries a picture of itself. */
+/** Best first within each kind. */
 const FLAVOURS = [
   { name: "public.utf8-plain-text", mime: "text/plain;charset=utf-8", encoding: "utf-8" },
   { name: "public.utf16-plain-text", mime: "text/plain;charset=utf-16", encoding: "utf-16be" },
@@ -70,26 +71,28 @@ export async function readArchive(stream, size, pace) {
     return FLAVOURS.find((known) => (name === "" ? known.mime === mime : known.name === name));
   };
 
-  let best = null;
+  const best = {};
   let sawOversized = false;
   while (stream.position < size) {
     for (let flavours = await readLength(); flavours > 0; flavours--) {
       const flavour = await readFlavour();
       const length = await readLength();
-      const isBetter =
-        flavour && (!best || FLAVOURS.indexOf(flavour) < FLAVOURS.indexOf(best.flavour));
+      const kind = flavour?.encoding ? "text" : "image";
+      const rank = FLAVOURS.indexOf(flavour);
+      const isBetter = flavour && rank < (best[kind]?.rank ?? Infinity);
       sawOversized ||= Boolean(flavour) && length > MAX_CLIPBOARD_BYTES;
       // A flavour with no data is only a promise.
       if (isBetter && length > 0 && length <= MAX_CLIPBOARD_BYTES) {
-        best = { flavour, bytes: await stream.read(length) };
+        best[kind] = { ...flavour, rank, bytes: await stream.read(length) };
       } else {
         await stream.skip(length);
       }
     }
   }
 
-  if (!best) return sawOversized ? { kind: "tooLarge" } : null;
-  const { encoding, type } = best.flavour;
-  if (!encoding) return { kind: "image", type, bytes: best.bytes };
-  return { kind: "text", text: await decodeText(best.bytes, encoding, pace) };
+  // A copied document carries a picture of itself, and a picture from the web its own address.
+  const text = best.text && (await decodeText(best.text.bytes, best.text.encoding, pace));
+  if (text && !(best.image && BARE_LINK.test(text))) return { kind: "text", text };
+  if (best.image) return { kind: "image", type: best.image.type, bytes: best.image.bytes };
+  return sawOversized ? { kind: "tooLarge" } : null;
 }

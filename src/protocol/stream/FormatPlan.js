@@ -24,7 +24,7 @@ export class FormatPlan {
     }
     if (decoders.hevc444) add("hevc", 7, EVERY_PIXEL_FORMAT);
     if (decoders.hevc420) for (const mode of [7, 9]) add("hevc", mode, ONLY_420);
-    if (!this.current) throw this.#undecodable();
+    if (!this.current) throw this.undecodable();
   }
 
   get current() {
@@ -40,10 +40,10 @@ export class FormatPlan {
     this.#macAcceptedOne ||= !refusedByMac;
     this.#offers.shift();
     if (this.current) return null;
-    return this.#macAcceptedOne ? this.#undecodable() : new LinkError("unsupportedMac");
+    return this.#macAcceptedOne ? this.undecodable() : new LinkError("unsupportedMac");
   }
 
-  #undecodable() {
-    return new LinkError("noDecoder", { canUseH264: this.#canUseH264 });
+  undecodable(details) {
+    return new LinkError("noDecoder", { canUseH264: this.#canUseH264, ...details });
   }
 }

@@ -84,9 +84,12 @@ export class Negotiator extends Emitter {
   }
 
   onLayout(layout) {
+    const before = this.#layout;
     this.#layout = layout;
+    // Several monitors are shown one at a time, also after the one on show is unplugged.
+    const mustPick = !before || (before.displayId !== null && layout.displayId === null);
+    if (!this.#target.size && mustPick) this.#chooseMonitor(layout);
     if (this.#phase !== "settling") return;
-    if (!this.#target.size && !this.#mediaListed && this.#pickFirstDisplay(layout)) return;
     if (this.#showsTarget()) this.#settle();
     else this.#wait(REFUSAL_QUIET_MS, () => this.#settle());
   }
@@ -159,18 +162,13 @@ export class Negotiator extends Emitter {
     this.#wakeIfWaiting();
   }
 
-  /** Several monitors are shown one at a time. True if the Mac had to be asked for one. */
-  #pickFirstDisplay({ displays, displayId: shownId }) {
-    if (this.#target.picked) return false;
-    const known = displays.find(({ id }) => id === this.#target.displayId);
-    const { id } = known ?? displays.find(({ main }) => main) ?? displays[0];
-    const wantedIsUnchanged = this.#wanted === this.#target;
-    this.#target = { displayId: id, picked: true };
-    if (wantedIsUnchanged) this.#wanted = this.#target;
-    if (id === shownId) return false;
-    this.#send(pickDisplay(id));
-    this.#wait(REFUSAL_QUIET_MS, () => this.#settle());
-    return true;
+  #chooseMonitor({ displays, displayId: shownId }) {
+    const wanted = displays.find(({ id }) => id === this.#wanted.displayId);
+    const { id } = wanted ?? displays.find(({ main }) => main) ?? displays[0];
+    this.#wanted = { displayId: id };
+    // Once there is a stream, the pick waits for the round that this change on the Mac begins.
+    this.#target = this.#mediaListed ? { displayId: shownId } : this.#wanted;
+    if (!this.#mediaListed && id !== shownId) this.#send(pickDisplay(id));
   }
 
   #showsTarget() {

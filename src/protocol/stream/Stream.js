@@ -121,7 +121,9 @@ export class Stream extends Emitter {
     const { media } = this;
     media.on("sink", (sink) => this.emit("sink", sink));
     media.on("audio", () => this.emit("audio"));
-    media.on("failed", () => this.#giveUpFormat({ refusedByMac: false }));
+    media.on("failed", () =>
+      this.emit("failed", this.#formats.undecodable({ decoderFailed: true })),
+    );
     media.on("alive", () => {
       if (!this.#hasPackets) {
         this.#hasPackets = true;
