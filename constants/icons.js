@@ -13,9 +13,6 @@ import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import ArrowUp02Icon from "@hugeicons/core-free-icons/ArrowUp02Icon";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
-import ClipboardCheckIcon from "@hugeicons/core-free-icons/ClipboardCheckIcon";
-import ClipboardListIcon from "@hugeicons/core-free-icons/ClipboardListIcon";
-import ClipboardXIcon from "@hugeicons/core-free-icons/ClipboardXIcon";
 import CommandIcon from "@hugeicons/core-free-icons/CommandIcon";
 import ComputerIcon from "@hugeicons/core-free-icons/ComputerIcon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
@@ -34,6 +31,9 @@ import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
 import SparklesIcon from "@hugeicons/core-free-icons/SparklesIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import Tablet01Icon from "@hugeicons/core-free-icons/Tablet01Icon";
+import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
+import TaskDone01Icon from "@hugeicons/core-free-icons/TaskDone01Icon";
+import TaskRemove01Icon from "@hugeicons/core-free-icons/TaskRemove01Icon";
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import Touchpad01Icon from "@hugeicons/core-free-icons/Touchpad01Icon";
 import ViewIcon from "@hugeicons/core-free-icons/ViewIcon";
@@ -49,9 +49,9 @@ export const ICONS = {
   check: Tick02Icon,
   chevron: ArrowRight01Icon,
   chevronLeft: ArrowLeft01Icon,
-  clipboard: ClipboardListIcon,
-  clipboardDone: ClipboardCheckIcon,
-  clipboardOff: ClipboardXIcon,
+  clipboard: Task01Icon,
+  clipboardDone: TaskDone01Icon,
+  clipboardOff: TaskRemove01Icon,
   close: Cancel01Icon,
   command: CommandIcon,
   delete: Delete02Icon,

@@ -3,10 +3,10 @@ import Label from "@/src/components/ui/text/Label";
 import { makeStyles } from "@/src/context/ThemeContext";
 
 /** A few words over the picture. Clicks and touches go through it to the Mac. */
-export default function Chip({ text, variant = "caption", style }) {
+export default function Chip({ text, variant = "caption" }) {
   const styles = useStyles();
   return (
-    <View style={[styles.chip, style]}>
+    <View style={styles.chip}>
       <Label variant={variant} aria-live="polite" numberOfLines={1}>
         {text}
       </Label>

@@ -65,11 +65,19 @@ function Toolbar({ controls, layout, onLeft }) {
     first: buttons.findIndex(({ id }) => id === "display"),
     onClose: fold.onPress,
   });
-  const named = buttons[selected] ?? buttons[hovered];
+  const named = selected >= 0 ? selected : hovered;
 
   return (
     <View style={[styles.stack, !onLeft && styles.stackRight]}>
-      {named ? <Chip text={named.label} style={styles.caption} /> : <StreamLabels />}
+      {named < 0 ? (
+        <StreamLabels />
+      ) : (
+        <View style={styles.caption}>
+          <View style={{ flexGrow: named }} />
+          <Chip text={buttons[named].label} />
+          <View style={{ flexGrow: buttons.length - 1 - named }} />
+        </View>
+      )}
       <Animated.View entering={FadeIn.duration(120)}>
         <GlassPanel solid role="toolbar" aria-label="Session" style={styles.toolbar}>
           {buttons.map(({ id, ...button }, index) => (
@@ -92,7 +100,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   open: { padding: 8 },
   stack: { alignItems: "flex-start", gap: space.xs, pointerEvents: "box-none" },
   stackRight: { alignItems: "flex-end" },
-  caption: { alignSelf: "center" },
+  caption: { alignSelf: "stretch", flexDirection: "row", pointerEvents: "none" },
   folded: { flexDirection: "row", alignItems: "center", padding: space.xs },
   reversed: { flexDirection: "row-reverse" },
   handleTarget: { alignItems: "center", justifyContent: "center" },
@@ -106,6 +114,12 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.glass,
   },
-  toolbar: { flexDirection: "row", gap: 4, padding: space.xs, borderRadius: radius.round },
+  toolbar: {
+    flexDirection: "row",
+    gap: 4,
+    padding: space.xs,
+    borderRadius: radius.round,
+    borderColor: colors.outline,
+  },
   selected: { outlineWidth: 2, outlineStyle: "solid", outlineColor: colors.accentText },
 }));
