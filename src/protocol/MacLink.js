@@ -1,6 +1,6 @@
-import { Timer } from "../utils/clock.js";
 import { Emitter } from "../utils/Emitter.js";
 import { describeError, LinkError } from "../utils/errors.js";
+import { Deadline } from "./Deadline.js";
 import { Desktop } from "./Desktop.js";
 import { dial } from "./dial.js";
 import { greet } from "./signIn/greeting.js";
@@ -33,7 +33,7 @@ export class MacLink extends Emitter {
   constructor({ port, clock }) {
     super();
     this.#platform = { port, clock };
-    this.#deadline = new Timer(clock);
+    this.#deadline = new Deadline(clock);
   }
 
   /**
@@ -67,13 +67,11 @@ export class MacLink extends Emitter {
   }
 
   suspend() {
-    this.#suspended = true;
-    this.#desktop?.stream.setSuspended(true);
+    this.#setSuspended(true);
   }
 
   resume() {
-    this.#suspended = false;
-    this.#desktop?.stream.setSuspended(false);
+    this.#setSuspended(false);
   }
 
   setMuted(muted) {
@@ -109,6 +107,12 @@ export class MacLink extends Emitter {
   /** Leaves at any step, releasing whatever is held. Resolves when every socket is closed. */
   disconnect() {
     return this.#finish("ended");
+  }
+
+  #setSuspended(suspended) {
+    this.#suspended = suspended;
+    this.#deadline.setSuspended(suspended);
+    this.#desktop?.stream.setSuspended(suspended);
   }
 
   async #run(host, portNumber, credentials) {

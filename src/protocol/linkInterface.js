@@ -39,5 +39,9 @@ export const LINK_EVENTS = [
   "stats",
 ];
 
+/** Back from the background, a stream is restarted if a packet or a key frame takes longer. */
+export const RETURN_PACKET_MS = 200;
+export const RETURN_KEY_FRAME_MS = 2000;
+
 /** The largest clipboard item, text or image, that crosses in either direction. */
 export const MAX_CLIPBOARD_BYTES = 10 * 1024 * 1024;

@@ -105,9 +105,11 @@ export class Session extends Emitter {
   }
 
   /** Ends the session, or cancels it at any step. Resolves once the Mac has been left. */
-  end() {
+  async end() {
     this.#finish("ended");
-    return this.#linksLeft;
+    // A listener hears of a failure just before the link is dropped.
+    await Promise.resolve();
+    await this.#linksLeft;
   }
 
   sendKey(event) {
@@ -134,8 +136,12 @@ export class Session extends Emitter {
     return this.#attempt?.link;
   }
 
+  get #isStreaming() {
+    return this.snapshot.state === "streaming";
+  }
+
   get #liveLink() {
-    return this.snapshot.state === "streaming" ? this.#link : null;
+    return this.#isStreaming ? this.#link : null;
   }
 
   get #isOver() {
@@ -281,9 +287,11 @@ export class Session extends Emitter {
   }
 
   #enter(state, patch) {
-    const wasLive = this.snapshot.state === "streaming";
+    const wasLive = this.#isStreaming;
     const isLive = state === "streaming";
     if (wasLive && !isLive) this.emit("live", false);
+    // That event's listeners may have ended the session.
+    if (wasLive && !this.#isStreaming) return;
     this.#update({ suspendedAt: null, ...patch, state });
     if (!wasLive && isLive && this.#liveLink) this.emit("live", true);
   }

@@ -1,3 +1,4 @@
+import { RETURN_KEY_FRAME_MS, RETURN_PACKET_MS } from "../protocol/linkInterface.js";
 import { Timer } from "../utils/clock.js";
 
 const SILENCE_MS = 5000;
@@ -5,8 +6,6 @@ const SILENCE_MS = 5000;
 const BUSY_SILENCE_MS = 15_000;
 // Less than the silence, since a heartbeat from just before the packets stopped proves nothing.
 const RECENT_HEARTBEAT_MS = 4000;
-const RETURN_PACKET_MS = 200;
-const RETURN_KEY_FRAME_MS = 2000;
 
 /**
  * Notices a dead stream. A still desktop sends no video, so life is judged by authenticated

@@ -61,7 +61,7 @@ export class MediaStreams extends Emitter {
       this.#closeFlows();
       throw new LinkError("portsBusy", { cause: error.message });
     }
-    this.#endpoints = endpoints;
+    if (!this.#suspended) this.#endpoints = endpoints;
   }
 
   start({ codec, audio, video, accepts }) {

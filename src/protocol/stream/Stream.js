@@ -1,6 +1,7 @@
 import { Timer } from "../../utils/clock.js";
 import { Emitter } from "../../utils/Emitter.js";
 import { LinkError } from "../../utils/errors.js";
+import { RETURN_KEY_FRAME_MS, RETURN_PACKET_MS } from "../linkInterface.js";
 import { MediaStreams } from "../media/MediaStreams.js";
 import { Negotiator, STEP_MS } from "./Negotiator.js";
 import { createOffer, PAYLOAD_TYPES } from "./offer.js";
@@ -29,6 +30,8 @@ export class Stream extends Emitter {
   #hasPicture = false;
   #asleep = false;
   #suspended = false;
+  /** The app has been in the background since the offer, so the Mac may have given up on it. */
+  #wasAway = false;
   #busy = true;
   #flowsAreOpen = false;
 
@@ -76,6 +79,7 @@ export class Stream extends Emitter {
   setSuspended(suspended) {
     if (suspended === this.#suspended) return;
     this.#suspended = suspended;
+    this.#wasAway = true;
     if (suspended) this.media.suspend();
     else this.media.resume();
     this.negotiator.setSuspended(suspended);
@@ -152,6 +156,7 @@ export class Stream extends Emitter {
       return this.negotiator.onReply();
     }
     this.#flowsAreOpen = true;
+    this.#wasAway = this.#suspended;
     this.#offeredFormat = this.#formats.current;
     const { message, audio, video } = createOffer(
       this.#crypto,
@@ -180,11 +185,21 @@ export class Stream extends Emitter {
     const busy = this.#asleep || !this.#hasPicture;
     if (busy !== this.#busy) this.emit("busy", (this.#busy = busy));
 
-    const awaitsPicture = this.#answered && !this.#hasPicture && !this.#asleep && !this.#suspended;
-    if (!awaitsPicture) return this.#pictureTimer.stop();
-    const [ms, code] = this.#hasPackets
-      ? [STEP_MS, "streamStalled"]
-      : [FIRST_PACKET_MS, "videoBlocked"];
+    if (this.#answered && !this.#hasPicture && !this.#suspended) this.#awaitPicture();
+    else this.#pictureTimer.stop();
+  }
+
+  #awaitPicture() {
+    if (this.#wasAway) {
+      const ms = this.#hasPackets ? RETURN_KEY_FRAME_MS : RETURN_PACKET_MS;
+      return this.#pictureTimer.start(ms, () => this.negotiator.restart());
+    }
+    // Input may be waiting for this very picture, so nothing else would wake the Mac.
+    if (this.#asleep) this.negotiator.wakeDisplays();
+    const [ms, code] =
+      this.#hasPackets || this.#asleep
+        ? [STEP_MS, "streamStalled"]
+        : [FIRST_PACKET_MS, "videoBlocked"];
     this.#pictureTimer.start(ms, () =>
       this.emit("failed", new LinkError(this.#captureRestricted ? "captureForbidden" : code)),
     );
