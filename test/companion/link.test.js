@@ -80,6 +80,15 @@ test("each end notices a lost peer within 3 s", async () => {
   assert.deepEqual([phone.link.cause, tablet.links.at(-2).state], ["lost", "lost"]);
 });
 
+test("a phone does not wait long for a tablet that vanished while the code was typed", async () => {
+  const { tablet, approach, network, clock } = await companionRig();
+  const phone = await approach();
+  network.setDown(true);
+  phone.submitCode(tablet.link.code);
+  await clock.run(10_000);
+  assert.deepEqual(phone.link, { state: "lost", cause: "lost" });
+});
+
 test("both ends keep to the local subnet", async () => {
   const { tablet, network, approach } = await companionRig();
   assert.equal((await approach("203.0.113.9")).link.cause, "notLocal");

@@ -6,6 +6,7 @@ import { checkFromTablet, messagesForTablet } from "./messages.js";
 import { proveToTablet, Refusal } from "./pairing.js";
 
 const CONNECT_MS = 10_000;
+const CHECK_MS = 10_000;
 
 /**
  * The phone's end of the companion link. Used once.
@@ -43,6 +44,7 @@ export class PhoneEnd extends Emitter {
 
   submitCode(code) {
     if (this.#state !== "pairing") return;
+    this.#limit.start(CHECK_MS, () => this.#lose("lost"));
     this.#enter("checking");
     this.#giveCode(code);
   }
@@ -64,6 +66,7 @@ export class PhoneEnd extends Emitter {
         this.#enter("pairing");
       });
     const receive = await proveToTablet(this.#line, this.#platform, { name, askForCode });
+    this.#limit.stop();
     this.#enter("paired");
     await receive((message) => {
       if (checkFromTablet(message).type === "bye") this.#lose(message.cause);
