@@ -96,7 +96,7 @@ export class Desktop {
     const { channel, clock } = this.#context;
     this.#statsTimer.stop();
     this.clipboard.close();
-    this.input?.releaseAll();
+    this.input?.close();
     this.input = null;
 
     const limit = new Timer(clock);
@@ -141,7 +141,7 @@ export class Desktop {
     this.#armUpdates();
     this.clipboard.renewWatch();
     if (!layout) return;
-    this.#sender.layout = layout;
+    this.#sender.setLayout(layout);
     this.#context.report("layout", layout);
     this.stream.negotiator.onLayout(layout);
   }

@@ -1,4 +1,5 @@
 import { concat } from "../utils/bytes.js";
+import { Timer } from "../utils/clock.js";
 import {
   keyEvent,
   magnifyMessages,
@@ -7,12 +8,14 @@ import {
 } from "./messages/inputMessages.js";
 
 const SHIFT = { keysym: 0xffe1, keyCode: 56 };
+// A Mac may ignore the pointer for a second after a layout. The rest is margin.
+const DEAF_MS = 1200;
 const MAX_MICROSECONDS = 0x7fffffff;
 
 /** Puts input on the wire, and knows what is down there, since a close releases nothing. */
 export class InputSender {
-  /** The current layout, to which positions are clamped. */
-  layout = null;
+  #layout = null;
+  #deafTimer;
   #channel;
   #clock;
   #encrypt;
@@ -28,6 +31,14 @@ export class InputSender {
     this.#encrypt = encrypt;
     this.#takesGestures = takesGestures;
     this.#lastEventAt = clock.now();
+    this.#deafTimer = new Timer(clock);
+  }
+
+  /** Positions are clamped to it. A drag's release may now go unheard, so it is sent again. */
+  setLayout(layout) {
+    this.#layout = layout;
+    if (!this.#lastPointer?.buttons && !this.#deafTimer.running) return;
+    this.#deafTimer.start(DEAF_MS, () => this.pointer({ ...this.#lastPointer, clicks: 0 }));
   }
 
   /** A Mac can lose the first key of a connection, so that key is one that does nothing. */
@@ -70,9 +81,14 @@ export class InputSender {
     for (const event of [...this.#heldKeys.values()].reverse()) this.key({ ...event, down: false });
   }
 
+  close() {
+    this.#deafTimer.stop();
+    this.releaseAll();
+  }
+
   #clamped(event) {
     const clamp = (value, size) => Math.max(0, Math.min(size - 1, Math.round(value)));
-    const { width, height } = this.layout;
+    const { width, height } = this.#layout;
     return { ...event, x: clamp(event.x, width), y: clamp(event.y, height) };
   }
 

@@ -56,7 +56,7 @@ vectorTest("pointer events are clamped and wrapped", "input.json", ({ cases }) =
       // These vectors leave out the time since the last event.
       encrypt: (block) => encrypt(block.fill(0, 6, 10)),
     });
-    sender.layout = { width: inputs.picture[0], height: inputs.picture[1] };
+    sender.setLayout({ width: inputs.picture[0], height: inputs.picture[1] });
     sender.pointer(inputs);
     assert.deepEqual(sent, outputs.messages);
   }

@@ -131,3 +131,55 @@ test(
     await expectLive();
   }),
 );
+
+test(
+  "a button released while a new display ignores the pointer does not stay down",
+  scenario({ faults: SLOW }, async ({ session, mac, clock, expectLive }) => {
+    await expectLive();
+    mac.setFaults({ pointerDeafMs: 1000 });
+    session.sendPointer({ x: 5, y: 500, buttons: 1, clicks: 1 });
+    session.setPreset("larger");
+    await clock.run(5000, () => mac.offers.length === 2);
+    assert.deepEqual(mac.desktop.heldButtons, ["left"]);
+    session.sendPointer({ x: 5, y: 500, buttons: 0, clicks: 1 });
+    await clock.run(1500);
+    assert.deepEqual(mac.desktop.heldButtons, []);
+  }),
+);
+
+test(
+  "a Mac that loses the first key still gets the first letter",
+  scenario({ faults: { loseFirstKey: true } }, async ({ session, mac, clock, reach }) => {
+    await reach("streaming");
+    for (const down of [true, false]) session.sendKey({ keysym: 97, down });
+    await clock.run(50);
+    assert.deepEqual([mac.desktop.text, mac.desktop.heldKeys], ["a", []]);
+  }),
+);
+
+test(
+  "a refused offer is followed by the next format, after a restart",
+  scenario(
+    { faults: { ...SLOW, refuseOffer: ({ video }) => video.mode === 7 } },
+    async ({ mac, expectLive }) => {
+      await expectLive();
+      assert.deepEqual(
+        mac.offers.map(({ video }) => video.mode),
+        [7, 7, 9],
+      );
+    },
+  ),
+);
+
+test(
+  "a resize is shown as under way until the newest size has a picture",
+  scenario({ faults: { ...SLOW, packetsLeadMs: 100 } }, async ({ session, clock, expectLive }) => {
+    await expectLive();
+    for (const presetId of ["larger", "retina"]) {
+      session.setPreset(presetId);
+      await clock.run(450);
+    }
+    assert.ok(await clock.run(5000, () => !session.snapshot.resizing));
+    assert.equal(session.snapshot.remoteWidth, 2360);
+  }),
+);

@@ -46,6 +46,11 @@ export class Negotiator extends Emitter {
     return this.#phase === "offered";
   }
 
+  /** No round is under way or about to begin. */
+  get isAtRest() {
+    return this.#phase === "idle" && !this.#needsRound;
+  }
+
   /** Sent in clear, so that the Mac builds the display while keys are exchanged. */
   requestFirstDisplay() {
     if (this.#target.size) this.#send(displayRequest(this.#target.size));
@@ -141,11 +146,19 @@ export class Negotiator extends Emitter {
     this.#beginNextRound();
   }
 
-  #beginNextRound() {
-    if (this.#phase !== "idle" || this.#onQuiet) return;
+  get #wantsNewTarget() {
     const { size, displayId } = this.#wanted;
-    const isNew = !isSameSize(size, this.#target.size) || displayId !== this.#target.displayId;
-    if (!this.#unusedPorts && !isNew && !this.#restartWanted) return;
+    return !isSameSize(size, this.#target.size) || displayId !== this.#target.displayId;
+  }
+
+  get #needsRound() {
+    return this.#unusedPorts !== null || this.#wantsNewTarget || this.#restartWanted;
+  }
+
+  #beginNextRound() {
+    if (this.#phase !== "idle" || this.#onQuiet || !this.#needsRound) return;
+    const { size, displayId } = this.#wanted;
+    const isNew = this.#wantsNewTarget;
     this.#restartWanted = false;
     this.#enter("ports");
     this.emit("changing");

@@ -182,7 +182,8 @@ export class Stream extends Emitter {
 
   /** Works out, from the flags above, what is awaited and whether silence is expected. */
   #review() {
-    const busy = this.#asleep || !this.#hasPicture;
+    // A picture can beat its answer, and so come with the next change already waiting.
+    const busy = this.#asleep || !this.#hasPicture || !this.negotiator.isAtRest;
     if (busy !== this.#busy) this.emit("busy", (this.#busy = busy));
 
     if (this.#answered && !this.#hasPicture && !this.#suspended) this.#awaitPicture();
