@@ -23,6 +23,7 @@ export class Negotiation {
   /** When ports were named that no offer has used yet. */
   #portsNamedAt = null;
   #portsOwed = false;
+  #lastOffer = null;
   #captureFailed = false;
   #withdrawn = null;
   stream = null;
@@ -85,6 +86,11 @@ export class Negotiation {
   offer(bytes) {
     const mac = this.#mac;
     if (mac.faults.noHighPerformance) return mac.violate("unlistedCommand", "0x1c");
+    // One other viewer repeats its offer until it has read an answer, and expects one stream.
+    if (mac.lenient && this.stream?.running && this.#lastOffer.equals(bytes)) {
+      return this.#sendAnswer(this.stream);
+    }
+    this.#lastOffer = bytes;
     if (this.#answer.running && mac.violate("overlappingOffers")) {
       this.#captureFailed = true;
       return this.#stopStream();

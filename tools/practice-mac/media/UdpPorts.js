@@ -73,17 +73,26 @@ export class UdpPorts {
     this.video?.close();
   }
 
-  async #open(name, address, port) {
+  async #open(name, address, wanted) {
     // A viewer on this machine may bind the same fixed port on every address.
-    const settings = { type: isIPv6(address) ? "udp6" : "udp4", reuseAddr: port !== 0 };
-    const socket = this.#mac.options.dgram.createSocket(settings);
+    const settings = { type: isIPv6(address) ? "udp6" : "udp4", reuseAddr: wanted !== 0 };
+    const bind = (port) =>
+      new Promise((resolve, reject) => {
+        const socket = this.#mac.options.dgram.createSocket(settings);
+        socket.on("error", reject);
+        socket.bind(port, address, () => resolve(socket));
+      });
+
+    let socket = await bind(wanted);
+    if (wanted === 0) {
+      // Linux takes back a port of its own choosing when a socket disconnects, as after a probe.
+      const { port } = socket.address();
+      socket.close();
+      socket = await bind(port);
+    }
     socket.on("message", (bytes, from) =>
       this.#receive({ at: name, bytes: Buffer.from(bytes), from }),
     );
-    await new Promise((resolve, reject) => {
-      socket.on("error", reject);
-      socket.bind(port, address, resolve);
-    });
     return new UdpPort(this.#mac, socket);
   }
 
