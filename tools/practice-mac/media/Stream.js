@@ -23,7 +23,7 @@ export class Stream {
   #sendsVideo = false;
   #tickedAt;
   #heldUpAt = -Infinity;
-  #reportedAt = -Infinity;
+  #reportedAt;
   #unreadable = 0;
   running = true;
 
@@ -53,7 +53,7 @@ export class Stream {
 
   start() {
     this.#started = true;
-    this.#tickedAt = this.#mac.clock.now();
+    this.#tickedAt = this.#reportedAt = this.#mac.clock.now();
     this.#startVideoOnceAddressed();
     this.#tick();
   }

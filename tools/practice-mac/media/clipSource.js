@@ -8,7 +8,7 @@ const TONE = CLIPS.tone.map(fromBase64);
 const CABAC_ZERO_WORD = hex("00 00 03");
 
 /** The built-in pictures for "hevc444", "hevc420" or "h264420", as Annex B. The first is the key frame. */
-export const builtInClip = (name) =>
+const builtInClip = (name) =>
   CLIPS[name].map((text, index) => ({ isKey: index === 0, data: fromBase64(text) }));
 
 /** Lengthens the last slice with words that every decoder skips. */
