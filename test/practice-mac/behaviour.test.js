@@ -124,3 +124,9 @@ test("a misspelt fault is refused", async (t) => {
   const { mac } = await ScriptedViewer.connect(t);
   assert.throws(() => mac.setFaults({ los: 1 }), /no fault named "los"/);
 });
+
+test("a stream stopped before its answer never starts", async (t) => {
+  const viewer = await streaming(t, { faults: { answerDelayMs: 100 } });
+  viewer.mac.stopStream();
+  assert.deepEqual(viewer.wait(200).datagrams, { audio: [], video: [] });
+});

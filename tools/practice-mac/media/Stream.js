@@ -52,6 +52,7 @@ export class Stream {
   }
 
   start() {
+    if (!this.running) return;
     this.#started = true;
     this.#tickedAt = this.#reportedAt = this.#mac.clock.now();
     this.#startVideoOnceAddressed();
