@@ -5,7 +5,7 @@ import test from "node:test";
 import { isRecentEnough } from "../../tools/launcher/node.js";
 import { packageState } from "../../tools/launcher/packages.js";
 import { fingerprint } from "../../tools/launcher/webExport.js";
-import { LAUNCHER, runCommand } from "../support/command.js";
+import { LAUNCHER, runCommand, startCommand } from "../support/command.js";
 import { scratchFolder, writeFiles } from "../support/scratch.js";
 
 const lockfile = (packages) => JSON.stringify({ packages });
@@ -84,6 +84,20 @@ test("a failing stage fails the command, and the next still runs", async (t) => 
   assert.equal(status, 1);
   assert.equal(stdout, "formatted\n");
   assert.match(stderr, /Failed: ESLint\./);
+});
+
+test("stopping npm stops the command that it started", { timeout: 60_000 }, async (t) => {
+  const { root } = checkout(t, {
+    "package.json": '{ "scripts": { "serve": "node tools/launcher.js practice-mac" } }',
+    "tools/practice-mac/cli.js": `
+      process.on("SIGTERM", () => process.stdout.write("stopped", () => process.exit()));
+      setTimeout(() => {}, 60_000);
+      console.log("listening");`,
+  });
+  const { child, printed, ended } = startCommand(t, ["npm", "run", "serve"], { cwd: root });
+  await printed(/listening/);
+  child.kill();
+  assert.match((await ended).stdout, /stopped$/);
 });
 
 test("an unknown command lists the known ones", async (t) => {
