@@ -22,7 +22,7 @@ function countArguments(text) {
   return captures(list, /\w+\s*:\s*(\w*)/g).filter((type) => type !== "Promise").length;
 }
 
-/** `{ name, types, members, events }`; a member is `{ name, signature }`. */
+/** `{ name, types, members, events, fields }`; a member is `{ name, signature }`. */
 export function readDefinition(source) {
   const text = withoutComments(source);
   const scopes = [...text.matchAll(SCOPE)].map((match) => ({
@@ -43,6 +43,7 @@ export function readDefinition(source) {
     name: /\bName\("(\w+)"\)/.exec(text)?.[1],
     types: scopes.map((scope) => scope.name),
     members,
+    fields: captures(text, /@Field\s+va[rl] (\w+)/g),
     events: [...new Set([...declared, ...captures(text, EMITTED)])],
   };
 }

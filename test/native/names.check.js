@@ -6,7 +6,10 @@ import { readDefinition, readUses } from "./definitions.js";
 import { MODULES, find } from "./sources.js";
 
 /** Members and events that only one platform has, by module. */
-const ONE_PLATFORM = { "hardware-input": ["claims", "systemKeyCodes"] };
+const ONE_PLATFORM = {
+  "mac-stream": ["interrupted"],
+  "hardware-input": ["claims", "systemKeyCodes"],
+};
 
 const FROM_EXPO = ["addListener", "removeListener", "removeAllListeners", "release"];
 
@@ -56,6 +59,12 @@ for (const folder of MODULES) {
         ...uses.events.filter((name) => !events.includes(name)),
       ];
       assert.deepEqual({ unused, undeclared }, { unused: [], undeclared: [] });
+    });
+
+    test("JavaScript names every field of its records", () => {
+      const words = new Set(readAll(find("src/**/*.{js,jsx}")).match(/\w+/g));
+      const unnamed = [...swift.fields, ...kotlin.fields].filter((name) => !words.has(name));
+      assert.deepEqual(unnamed, []);
     });
 
     test("its config names classes that exist", () => {
