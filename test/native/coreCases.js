@@ -17,7 +17,7 @@ async function openFlow(t, port) {
   const ends = { local: host, peer: host, port: peer.address().port };
   const flow = port.openFlow({ ...ends, slots: 128, slotSize: SLOT_SIZE });
   t.after(() => flow.close());
-  flow.send(Uint8Array.of(1));
+  flow.send(Buffer.of(1));
   const [, from] = await once(peer, "message");
   return { flow, send: (bytes) => peer.send(bytes, from.port, from.address) };
 }
@@ -91,7 +91,7 @@ export function coreCases(name, rig) {
       const socket = port.connect("127.0.0.1", server.address().port);
       const [[peer]] = await Promise.all([once(server, "connection"), once(socket, "open")]);
       const bytes = Uint8Array.from({ length: 12_000_000 }, (_, at) => at % 251);
-      socket.write(bytes);
+      socket.write(Buffer.from(bytes));
       socket.close();
       // Unread input at the moment of closing would make the system reset the connection.
       peer.write("ignored");

@@ -58,6 +58,7 @@ export class CoreProcess {
   }
 
   call(command, id, ...values) {
+    if (values.some(Buffer.isBuffer)) throw new TypeError("Expo takes no subclass of Uint8Array");
     const words = values.map((value) =>
       value instanceof Uint8Array ? Buffer.from(value).toString("base64") : value,
     );

@@ -1,5 +1,8 @@
 import { Emitter } from "../../utils/Emitter.js";
 
+/** Expo goes by a typed array's class name, and crashes on the crypto library's Buffer. */
+export const plain = (bytes) => new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+
 /** Wraps one of the module's shared objects. Once it is closed, no event comes through. */
 export class NativeHandle extends Emitter {
   #subscriptions = [];

@@ -1,4 +1,4 @@
-import { NativeHandle } from "./NativeHandle.js";
+import { NativeHandle, plain } from "./NativeHandle.js";
 
 export class DeviceSocket extends NativeHandle {
   constructor({ TcpSocket }) {
@@ -24,7 +24,7 @@ export class DeviceSocket extends NativeHandle {
   }
 
   write(bytes) {
-    this.native.write(bytes);
+    this.native.write(plain(bytes));
   }
 }
 
