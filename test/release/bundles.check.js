@@ -16,6 +16,9 @@ const PLATFORMS = {
   web: { has: BRIDGE, lacks: ENGINE },
 };
 
+const sourcesOf = ({ sources, sections }) =>
+  sources ?? sections.flatMap(({ map }) => sourcesOf(map));
+
 test("the app bundles for every platform, without tools, tests or FFmpeg", async (t) => {
   const output = scratchFolder(t);
   const { status, stdout, stderr } = await runCommand(
@@ -29,7 +32,7 @@ test("the app bundles for every platform, without tools, tests or FFmpeg", async
 
   for (const [platform, { has, lacks }] of Object.entries(PLATFORMS)) {
     const sources = globSync(path.join(output, "_expo/static/js", platform, "*.map")).flatMap(
-      (file) => JSON.parse(readFileSync(file, "utf8")).sources,
+      (file) => sourcesOf(JSON.parse(readFileSync(file, "utf8"))),
     );
     assert.ok(sources.includes(has), `${platform} lacks ${has}`);
     assert.deepEqual(
