@@ -35,6 +35,15 @@ function direction(crypto, sessionKey, label) {
   };
 }
 
+function openMessage(incoming, frame) {
+  try {
+    return JSON.parse(fromUtf8(incoming.open(frame)));
+  } catch {
+    // The JSON parser's own message quotes the text, which may hold keystrokes.
+    throw malformed("companion frame");
+  }
+}
+
 /** The socket between phone and tablet: frames in clear while pairing, then sealed JSON. */
 export class Line {
   #socket;
@@ -114,8 +123,8 @@ export class Line {
       allowance = Math.min(BURST_FRAMES, allowance + (waited * FRAMES_PER_SECOND) / 1000) - 1;
       if (allowance < 0) throw malformed("companion flood");
 
-      const message = JSON.parse(fromUtf8(incoming.open(frame)));
-      if (message.type !== "ping" && !this.#closed) onMessage(message);
+      const message = openMessage(incoming, frame);
+      if (message?.type !== "ping" && !this.#closed) onMessage(message);
       // Only a backlog is sliced; a lone message should not wait for a timer.
       if (allowance < BURST_FRAMES - 8) await pace();
     }

@@ -63,7 +63,9 @@ const FROM_TABLET = {
 };
 
 const fits = (shapes, message) =>
-  Object.hasOwn(shapes, message?.type) && record(shapes[message.type])(message);
+  isName(message?.type) &&
+  Object.hasOwn(shapes, message.type) &&
+  record(shapes[message.type])(message);
 
 const checker = (shapes) => (message) => {
   if (!fits(shapes, message)) throw malformed("companion message");
