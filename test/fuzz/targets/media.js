@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import crypto from "node:crypto";
+import { readFileSync } from "node:fs";
 import { CODECS } from "../../../src/protocol/media/codecs.js";
 import { Srtcp } from "../../../src/protocol/media/Srtcp.js";
 import { deriveKeys, TAG_BYTES } from "../../../src/protocol/media/srtpKeys.js";
 import { hex, join, u32 } from "../../../tools/practice-mac/wire/bytes.js";
 import { splitUnits } from "../../../tools/practice-mac/media/packetize.js";
-import CLIPS from "../../../tools/practice-mac/media/clips.json" with { type: "json" };
 import { ENDPOINTS, MediaRig, SILENCE } from "../../support/mediaRig.js";
 import {
   PARAMETER_SETS,
@@ -14,6 +14,9 @@ import {
   unitPayloads,
 } from "../../support/rtpSender.js";
 
+const CLIPS = JSON.parse(
+  readFileSync(new URL("../../../tools/practice-mac/media/clips.json", import.meta.url), "utf8"),
+);
 const spsOfClip = (name) =>
   splitUnits(Buffer.from(CLIPS[name][0], "base64"))[name.startsWith("hevc") ? 1 : 0];
 const SPS = {
