@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import * as fc from "fast-check";
+import { presetSize } from "../../src/utils/presets.js";
 import { LANDSCAPE, virtualSession } from "./virtualSession.js";
 
 const PORTRAIT = { width: LANDSCAPE.height, height: LANDSCAPE.width };
@@ -38,37 +39,50 @@ const plans = fc.record({
   ),
 });
 
+/** Whether each of two changes on the Mac, a second apart, is shown. */
 async function showsChanges(rig) {
-  const { frames, session } = rig;
-  rig.mac.desktop.redraw();
-  await rig.clock.run(1000);
-  return (
-    rig.frames > frames && session.snapshot.state === "streaming" && !session.snapshot.resizing
-  );
+  for (let change = 0; change < 2; change++) {
+    const { frames } = rig;
+    rig.mac.desktop.redraw();
+    await rig.clock.run(1000);
+    const { state, resizing } = rig.session.snapshot;
+    if (rig.frames === frames || state !== "streaming" || resizing) return false;
+  }
+  return true;
+}
+
+/** Once the trouble is over, a live picture of the wanted size must follow. */
+async function expectRecovery(rig, steps) {
+  const { session, mac, clock } = rig;
+  ACTIONS.noLoss(rig);
+  session.resume();
+  mac.wakeDisplay();
+  await clock.run(500);
+  let tries = 0;
+  while (!(await showsChanges(rig)) && session.snapshot.state !== "failed") {
+    assert.ok(++tries < 60, "The picture never came back");
+  }
+
+  const { state, displayMode, presetId, remoteWidth } = session.snapshot;
+  const actions = steps.map(([, action]) => action);
+  // Three mishaps in a row rightly use up the attempts.
+  const mishaps = actions.filter((action) => /cut|loss|streamStops/.test(action)).length;
+  if (state === "failed") return assert.ok(mishaps >= 3);
+  assert.equal(remoteWidth, mac.desktop.display.width);
+  if (displayMode === "mirror") return;
+  const isPortrait = actions.lastIndexOf("portrait") > actions.lastIndexOf("landscape");
+  const { width, scale } = presetSize(presetId, isPortrait ? PORTRAIT : LANDSCAPE);
+  assert.deepEqual([remoteWidth, rig.notices], [width * scale, []]);
 }
 
 async function play({ faults, steps }) {
   const rig = await virtualSession({ faults });
-  const { session, mac, clock } = rig;
   await rig.reach("streaming");
   for (const [waitMs, action] of steps) {
-    await clock.run(waitMs);
+    await rig.clock.run(waitMs);
     ACTIONS[action](rig);
   }
-  if (session.snapshot.state !== "ended") {
-    // Once the trouble is over, a live picture of the wanted size must follow.
-    ACTIONS.noLoss(rig);
-    session.resume();
-    mac.wakeDisplay();
-    await clock.run(500);
-    for (let second = 0; second < 60 && !(await showsChanges(rig)); second++);
-    // Three cuts in a row rightly use up the attempts.
-    if (session.snapshot.state === "failed") {
-      assert.ok(steps.filter(([, action]) => /cut|loss|streamStops/.test(action)).length >= 3);
-    } else {
-      await rig.expectLive();
-    }
-  }
+  if (rig.session.snapshot.state !== "ended") await expectRecovery(rig, steps);
   await rig.finish();
 }
 
