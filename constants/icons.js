@@ -30,6 +30,7 @@ import ScreenRotationIcon from "@hugeicons/core-free-icons/ScreenRotationIcon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
 import SparklesIcon from "@hugeicons/core-free-icons/SparklesIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
+import SmartPhone01Icon from "@hugeicons/core-free-icons/SmartPhone01Icon";
 import Tablet01Icon from "@hugeicons/core-free-icons/Tablet01Icon";
 import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
 import TaskDone01Icon from "@hugeicons/core-free-icons/TaskDone01Icon";
@@ -74,6 +75,7 @@ export const ICONS = {
   network: Wifi01Icon,
   noNetwork: WifiOff01Icon,
   rotate: ScreenRotationIcon,
+  phone: SmartPhone01Icon,
   scroll: ArrowDataTransferVerticalIcon,
   settings: Settings01Icon,
   sharp: SparklesIcon,

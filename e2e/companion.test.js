@@ -45,9 +45,7 @@ test("check 11: a paired phone moves the pointer, types and sends Command-C", as
   await button(phone, "Command").tap();
   await button(phone, "Command, latched").waitFor();
   await phone.keyboard.type("c");
-  await waitFor(() =>
-    mac.log.some(({ type, name }) => type === "shortcut" && name === "command+c"),
-  );
+  await waitFor(() => mac.desktop.lastShortcut?.chord === "command+c");
   await button(phone, "Command").waitFor();
 
   await t.test("the link outlasts a preset change and a reconnect", async () => {
