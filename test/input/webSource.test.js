@@ -56,6 +56,13 @@ test("an accent arrives once, from a dead key or from a composition", () => {
   assert.equal(mac.take(), "é↕ á↕");
 });
 
+test("with the software keyboard up, Shift-Return keeps its Shift", () => {
+  const { mac, source, dom } = browser();
+  const keydown = { type: "keydown", code: "Enter", key: "Enter", shiftKey: true };
+  assert.equal(source.key(dom(keydown), true), true);
+  assert.equal(mac.take(), "Shift↓ Return↓");
+});
+
 test("with the software keyboard up, plain typing is left to it and shortcuts are not", () => {
   const { mac, source, dom } = browser();
   const keydown = { type: "keydown", code: "KeyC", key: "c" };

@@ -71,7 +71,8 @@ export function createWebSource(emit, clock) {
       if (usage === undefined || (down && taken)) return false;
       const dead = event.key === "Dead";
       const text = [...event.key].length === 1 ? event.key : undefined;
-      const edits = text || dead || event.key === "Backspace" || event.key === "Enter";
+      // Text shows the effect of Shift, but a Return or Backspace that went as text would lose it.
+      const edits = text || dead || (!event.shiftKey && ["Backspace", "Enter"].includes(event.key));
       const plain = !event.ctrlKey && !event.metaKey && !event.altKey;
       if (asSoftware && down && edits && plain) return false;
       emit({
