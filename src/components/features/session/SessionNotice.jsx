@@ -6,6 +6,9 @@ import Label from "@/src/components/ui/text/Label";
 import { makeStyles, useTheme } from "@/src/context/ThemeContext";
 import useSessionStore from "@/src/store/useSessionStore";
 
+// Keeps the card above the open toolbar where a keyboard leaves little room.
+const TOOLBAR_CLEARANCE = 90;
+
 const ASKING = {
   title: "Waiting for the person at the Mac",
   detail: "They have been asked to allow screen sharing.",
@@ -58,7 +61,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
     ...StyleSheet.absoluteFill,
     alignItems: "center",
     justifyContent: "center",
-    padding: space.lg,
+    paddingHorizontal: space.lg,
+    paddingBottom: TOOLBAR_CLEARANCE,
     backgroundColor: colors.scrim,
   },
   card: {
