@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { isolatedTest } from "../test/support/isolatedNetwork.js";
 import { advertise } from "../tools/bridge/bonjour.js";
-import { openApp } from "./support/app.js";
-import { button, EMPTY_STATE, macRow } from "./support/macList.js";
+import { button, openApp } from "./support/app.js";
+import { EMPTY_STATE, macRow } from "./support/macList.js";
 
 const TITLE = "a Mac announced over Bonjour is listed once, and goes when it says goodbye";
 

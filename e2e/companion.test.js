@@ -1,21 +1,14 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { waitFor } from "../test/support/waitFor.js";
-import { openApp, PHONE } from "./support/app.js";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-
-async function shownCode(tablet) {
-  const boxes = tablet.getByRole("img", { name: /^Code \d/ });
-  return (await boxes.getAttribute("aria-label")).replace(/\D/g, "");
-}
+import { button, openApp, PHONE } from "./support/app.js";
+import { askToPair, shownCode } from "./support/companion.js";
 
 test("check 11: a paired phone moves the pointer, types and sends Command-C", async (t) => {
   const { page: tablet, mac, newPage, connect } = await openApp(t);
   await connect();
   const phone = await newPage({ size: PHONE, touch: true });
-  await button(phone, "Use as keyboard for tablet").click();
-  await button(phone, "Browser tablet").click();
+  await askToPair(phone);
 
   const wrongCode = (await shownCode(tablet)) === "0000" ? "0001" : "0000";
   await phone.getByLabel("Pairing code").fill(wrongCode);

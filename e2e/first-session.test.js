@@ -3,8 +3,8 @@ import test from "node:test";
 import { waitFor } from "../test/support/waitFor.js";
 import { COLOURS } from "../tools/practice-mac/desktop/brush.js";
 import { RAMP_GREYS } from "../tools/practice-mac/desktop/places.js";
-import { macScreen, openApp, readPixels, waitForPicture } from "./support/app.js";
-import { addMac, button, field, macRow } from "./support/macList.js";
+import { button, macScreen, openApp, readPixels, waitForPicture } from "./support/app.js";
+import { addMac, field, macRow } from "./support/macList.js";
 
 const SIZE = { width: 800, height: 600 };
 

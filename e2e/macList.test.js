@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { openApp, PHONE } from "./support/app.js";
-import { addMac, button, EMPTY_STATE, field, macRow, storedText } from "./support/macList.js";
+import { button, openApp, PHONE } from "./support/app.js";
+import { addMac, EMPTY_STATE, field, macRow, storedText } from "./support/macList.js";
 
 const WINDOWS = [
   { width: 1180, height: 820 },

@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { waitFor } from "../test/support/waitFor.js";
-import { macScreen, openApp } from "./support/app.js";
+import { button, macScreen, openApp } from "./support/app.js";
 import {
-  button,
   pauseClock,
   pictureBox,
   pressInToolbar,

@@ -1,14 +1,8 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { waitFor } from "../test/support/waitFor.js";
-import { openApp, PHONE } from "./support/app.js";
-import {
-  button,
-  pauseClock,
-  pictureBox,
-  pressInToolbar,
-  waitForDesktop,
-} from "./support/session.js";
+import { button, openApp, PHONE } from "./support/app.js";
+import { pauseClock, pictureBox, pressInToolbar, waitForDesktop } from "./support/session.js";
 
 const LANDSCAPE = { width: PHONE.height, height: PHONE.width };
 const HINGE = { orientation: "horizontal", offset: 420, maskLength: 12 };

@@ -12,6 +12,8 @@ const WEB_DIRECTORY = path.resolve(
 export const TABLET = { width: 1180, height: 820 };
 export const PHONE = { width: 393, height: 852 };
 
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+
 /** The canvas that shows the Mac. */
 export const macScreen = (page) => page.getByRole("img", { name: "Mac screen" });
 
@@ -54,6 +56,7 @@ export async function openAppFor(t, mac, { size, touch, bonjour = false } = {}) 
   const bridge = await startBridge({ webDirectory: WEB_DIRECTORY, practiceMac: mac, bonjour });
   const launching = launchBrowser();
   const pageErrors = [];
+  const consoleMessages = [];
   t.after(async () => {
     await launching.then((browser) => browser.close()).catch(() => {});
     await bridge.close();
@@ -67,10 +70,11 @@ export async function openAppFor(t, mac, { size, touch, bonjour = false } = {}) 
     const context = await browser.newContext({ viewport: size, hasTouch: touch, isMobile: touch });
     const page = await context.newPage();
     page.on("pageerror", (error) => pageErrors.push(error.stack));
+    page.on("console", (message) => consoleMessages.push(message));
     await page.goto(bridge.url);
     return page;
   }
 
   const page = await newPage({ size, touch });
-  return { page, mac, bridge, newPage, connect: () => connect(page) };
+  return { page, mac, bridge, newPage, consoleMessages, connect: () => connect(page) };
 }

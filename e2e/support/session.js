@@ -1,7 +1,5 @@
 import { waitFor } from "../../test/support/waitFor.js";
-import { macScreen, waitForPicture } from "./app.js";
-
-export const button = (page, name) => page.getByRole("button", { name, exact: true });
+import { button, macScreen, waitForPicture } from "./app.js";
 
 /** Presses a button of the toolbar, unfolding it first if need be. */
 export async function pressInToolbar(page, name) {
