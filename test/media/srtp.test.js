@@ -34,7 +34,7 @@ function openReceiver(master = MASTER) {
         taken.push({ ssrc, index, rtp: toHex(flow.ring.subarray(packet, end)) });
       },
     };
-    datagrams.forEach((datagram) => dgram.sockets.get(1).emit("message", datagram));
+    datagrams.forEach((datagram) => dgram.sockets.get(1).receive(datagram));
     receiver.read(cursor, datagrams.length);
     cursor += datagrams.length;
     flow.poll(cursor);

@@ -37,7 +37,7 @@ test("a flow wakes on a marker, after 64 packets, or after 2 ms", () => {
   });
   const wakes = [];
   flow.on("packets", () => wakes.push([flow.poll(0), clock.now()]));
-  const receive = (second) => dgram.sockets.get(1).emit("message", Buffer.of(0x80, second));
+  const receive = (second) => dgram.sockets.get(1).receive(Buffer.of(0x80, second));
   receive(0x64);
   receive(0xe4);
   for (let n = 0; n < 65; n++) receive(0x64);

@@ -1,5 +1,8 @@
 import { EventEmitter } from "node:events";
 
+/** A copy with memory to itself, as Node hands over each datagram. */
+export const ownBuffer = (bytes) => Buffer.from(new Uint8Array(bytes).buffer);
+
 const systemError = (code) => Object.assign(new Error(code), { code });
 
 class Socket extends EventEmitter {
@@ -97,7 +100,7 @@ class Datagrams extends Bound {
   }
 
   send(bytes, port = this.#peer.port, address = this.#peer.address) {
-    const [copy, from] = [Buffer.from(bytes), this.address()];
+    const [copy, from] = [ownBuffer(bytes), this.address()];
     if (this.network.isDown) return;
     this.network.later(() =>
       this.network.datagramPorts.get(`${address} ${port}`)?.emit("message", copy, from),

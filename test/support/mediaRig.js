@@ -5,19 +5,21 @@ import { Srtcp } from "../../src/protocol/media/Srtcp.js";
 import { createNodePort } from "../../tools/node-port/index.js";
 import { FakeClock } from "./fakeClock.js";
 import { FakeAudioSink, FakeVideoSink } from "./fakeSinks.js";
+import { ownBuffer } from "./MemoryNetwork.js";
 import { parameterPayload, RtpSender, sliceUnit, unitPayloads } from "./rtpSender.js";
 
 export const FRAME_MS = 1000 / 60;
 export const SILENCE = Buffer.from("00683400", "hex");
 export const ENDPOINTS = { local: "10.0.0.2", peer: "10.0.0.1", audioPort: 5900, videoPort: 5901 };
 
-/** A `dgram` whose sockets are fed by hand: `sockets.get(port).emit("message", bytes)`. */
+/** A `dgram` whose sockets are fed by hand: `sockets.get(port).receive(bytes)`. */
 export function handFedDgram(onSend = () => {}) {
   const sockets = new Map();
   const createSocket = () => {
     const socket = new EventEmitter();
     return Object.assign(socket, {
       bind: (port) => sockets.set((socket.port = port), socket),
+      receive: (bytes) => socket.emit("message", ownBuffer(bytes)),
       connect() {},
       remoteAddress() {},
       setRecvBufferSize() {},
@@ -99,7 +101,7 @@ export class MediaRig {
   }
 
   deliver(packets, port = ENDPOINTS.videoPort) {
-    for (const packet of packets) this.dgram.sockets.get(port)?.emit("message", packet);
+    for (const packet of packets) this.dgram.sockets.get(port)?.receive(packet);
   }
 
   /** Sends the next picture whole, and lets one frame's time pass. */

@@ -1,6 +1,7 @@
 import { createCipheriv, hash } from "node:crypto";
 import { JOB_WORDS, slotSizeOf, swapBytes, wordsOf } from "../../src/protocol/media/ring.js";
 import { TAG_BYTES } from "../../src/protocol/media/srtpKeys.js";
+import { freeNow } from "./freeNow.js";
 
 const HASH_BLOCK = 64;
 const DIGEST_BYTES = 20;
@@ -66,6 +67,7 @@ export class BatchCipher {
       this.#applyStream(start, length, stream, streamWords, used);
       used += ((length + 15) >> 4) * 4;
     }
+    freeNow(stream);
   }
 
   #verify(start, length, rollover) {

@@ -52,7 +52,6 @@ export class SoftwareAudio extends SoftwareDecoder {
       const plane = new Float32Array(bytes.buffer, bytes.byteOffset, count);
       for (let at = 0; at < count; at++) samples[at * planes.length + channel] = plane[at];
     });
-    frame.free();
     if (!this.#muted) this.emit("samples", samples);
   }
 }

@@ -1,15 +1,18 @@
 import { Emitter } from "../../src/utils/Emitter.js";
 import { loadFfmpeg } from "./ffmpeg.js";
+import { freeNow } from "./freeNow.js";
 
 /**
  * A queue in front of an FFmpeg decoder, which runs on the thread pool so that the sockets keep
- * being read. Subclasses give `configure(av, context)` and `present(av, frame)`, which owns the
- * frame.
+ * being read. Subclasses give `configure(av, context)` and `present(av, frame)`. The packet and
+ * the frame are used again, because only a collection would free their wrappers.
  */
 export class SoftwareDecoder extends Emitter {
   #codecName;
   #queue = [];
   #context = null;
+  #packet = null;
+  #frame = null;
   #working = false;
   #stopped = false;
 
@@ -37,7 +40,9 @@ export class SoftwareDecoder extends Emitter {
     this.flush();
     if (this.#working) return;
     this.#context?.freeContext();
-    this.#context = null;
+    this.#packet?.free();
+    this.#frame?.free();
+    this.#context = this.#packet = this.#frame = null;
   }
 
   async #work() {
@@ -46,7 +51,7 @@ export class SoftwareDecoder extends Emitter {
     try {
       const av = await loadFfmpeg();
       while (this.#queue.length > 0) {
-        this.#context ??= this.#open(av);
+        if (!this.#context) this.#open(av);
         await this.#decode(av, this.#queue.shift());
       }
     } catch (error) {
@@ -59,28 +64,30 @@ export class SoftwareDecoder extends Emitter {
 
   #open(av) {
     const codec = av.Codec.findDecoderByName(this.#codecName);
-    const context = new av.CodecContext();
+    const context = (this.#context = new av.CodecContext());
     context.allocContext3(codec);
     this.configure(av, context);
     av.FFmpegError.throwIfError(context.open2Sync(codec, null), "Opening the decoder");
-    return context;
+    this.#packet = new av.Packet();
+    this.#packet.alloc();
+    this.#frame = new av.Frame();
+    this.#frame.alloc();
   }
 
   async #decode(av, { bytes, time }) {
-    const packet = new av.Packet();
-    packet.alloc();
+    const packet = this.#packet;
     packet.data = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    freeNow(bytes);
     packet.pts = BigInt(time);
     const sent = await this.#context.sendPacket(packet);
-    packet.free();
+    packet.unref();
     av.FFmpegError.throwIfError(sent, "Decoding");
 
     // Sending did the work, so this only collects the result. The stream never reorders.
-    const frame = new av.Frame();
-    frame.alloc();
-    const received = this.#context.receiveFrameSync(frame);
-    if (received >= 0 && !this.#stopped) return this.present(av, frame);
-    frame.free();
-    if (received !== av.AVERROR_EAGAIN) av.FFmpegError.throwIfError(received, "Decoding");
+    const received = this.#context.receiveFrameSync(this.#frame);
+    if (received === av.AVERROR_EAGAIN) return;
+    av.FFmpegError.throwIfError(received, "Decoding");
+    if (!this.#stopped) this.present(av, this.#frame);
+    this.#frame.unref();
   }
 }

@@ -11,7 +11,7 @@ const MAX_THREADS = 4;
  */
 export class SoftwareVideo extends SoftwareDecoder {
   #config;
-  #frame = null;
+  #shown = null;
 
   lastPicture = null;
 
@@ -36,27 +36,29 @@ export class SoftwareVideo extends SoftwareDecoder {
   }
 
   present(av, frame) {
-    if (frame.decodeErrorFlags !== 0) {
-      frame.free();
-      throw new Error("The picture is damaged");
+    if (frame.decodeErrorFlags !== 0) throw new Error("The picture is damaged");
+    if (!this.#shown) {
+      this.#shown = new av.Frame();
+      this.#shown.alloc();
     }
-    this.#frame?.free();
-    this.#frame = frame;
+    this.#shown.unref();
+    av.FFmpegError.throwIfError(this.#shown.ref(frame), "Keeping the picture");
     const time = Number(frame.pts);
     let bytes = null;
-    this.lastPicture = {
+    const picture = {
       width: frame.width,
       height: frame.height,
       format: `I${this.#config.chroma}`,
       fullRange: this.#config.fullRange,
       time,
       toBytes: () => {
-        if (!bytes && this.#frame !== frame)
+        if (!bytes && this.lastPicture !== picture)
           throw new Error("A newer picture has replaced this one");
-        return (bytes ??= frame.toBuffer());
+        return (bytes ??= this.#shown.toBuffer());
       },
     };
-    this.emit("picture", this.lastPicture);
+    this.lastPicture = picture;
+    this.emit("picture", picture);
     this.emit("decoded", { time });
   }
 }

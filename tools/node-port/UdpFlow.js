@@ -3,6 +3,7 @@ import { Timer } from "../../src/utils/clock.js";
 import { Emitter } from "../../src/utils/Emitter.js";
 import { GATHER_WORDS, JOB_WORDS, POSITION_MASK } from "../../src/protocol/media/ring.js";
 import { BatchCipher } from "./BatchCipher.js";
+import { freeNow } from "./freeNow.js";
 
 const WAKE_PACKETS = 64;
 const WAKE_MS = 2;
@@ -88,7 +89,10 @@ export class UdpFlow extends Emitter {
     let failure = null;
     // Once it is open, errors only report datagrams that the other end was not there to take.
     socket.on("error", (error) => (failure = error));
-    socket.on("message", (datagram) => this.#receive(datagram));
+    socket.on("message", (datagram) => {
+      this.#receive(datagram);
+      freeNow(datagram);
+    });
     try {
       socket.bind(named ? port : 0, local);
       if (failure) throw failure;
