@@ -10,6 +10,7 @@ import {
 import { act, screen } from "@testing-library/react-native";
 import { lockAsync, OrientationLock, unlockAsync } from "expo-screen-orientation";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { storedSettings } from "@/src/services/storage";
 import useIsPhone from "@/src/hooks/app/useIsPhone";
 import { pass, rig, session } from "../support/sessionRig";
 
@@ -133,6 +134,14 @@ describe("the sheets", () => {
     await press("Display");
     await press("Monitor 2", "radio");
     expect(rig.link.callsTo("selectDisplay")).toEqual([[7]]);
+  });
+
+  test("the toolbar's side outlives a restart", async () => {
+    await showSession();
+    await press("Display");
+    await press("Toolbar on the left", "switch");
+    await pass(0);
+    expect((await storedSettings.load()).get("toolbarOnLeft")).toBe(true);
   });
 
   test("a phone can be held in landscape until the session ends", async () => {

@@ -12,6 +12,7 @@ export const DEFAULT_SETTINGS = {
   audioDefaultOn: true,
   clipboardSync: true,
   showStats: false,
+  toolbarOnLeft: false,
   ...DEFAULT_INPUT_SETTINGS,
 };
 
@@ -24,6 +25,7 @@ const CHECKS = new Map(
     audioDefaultOn: isFlag,
     clipboardSync: isFlag,
     showStats: isFlag,
+    toolbarOnLeft: isFlag,
     naturalScroll: isFlag,
     modifierMap: (map) =>
       MODIFIER_MAP_CHOICES.every(({ key, choices }) => among(choices)(map?.[key])),
