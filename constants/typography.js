@@ -4,11 +4,14 @@ import { Urbanist_700Bold } from "@expo-google-fonts/urbanist/700Bold";
 
 export const FONT_FILES = { SpaceMono_400Regular, SpaceMono_700Bold, Urbanist_700Bold };
 
-export const FONTS = {
+const FONTS = {
   title: "Urbanist_700Bold",
   mono: "SpaceMono_400Regular",
   monoBold: "SpaceMono_700Bold",
 };
+
+/** How far the system's text size may enlarge text. iOS goes past 3, where a phone fits one word. */
+export const LARGEST_TEXT_SCALE = 2;
 
 /** The variants of `Label`. */
 export const TYPE = {

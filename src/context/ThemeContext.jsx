@@ -2,14 +2,13 @@ import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 import { BLUE } from "@/constants/colors";
 import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
-import { FONTS, TYPE } from "@/constants/typography";
+import { TYPE } from "@/constants/typography";
 
 const THEME = {
   colors: BLUE,
   space: SPACE,
   radius: RADIUS,
   target: TARGET,
-  fonts: FONTS,
   type: TYPE,
 };
 

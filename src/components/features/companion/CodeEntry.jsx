@@ -36,6 +36,8 @@ export default function CodeEntry({ state, tabletName, onSubmit, onCancel }) {
             autoFocus
             caretHidden
             autoComplete="off"
+            disableFullscreenUI
+            keyboardAppearance="dark"
             inputMode="numeric"
             value={code}
             onChangeText={onChangeText}

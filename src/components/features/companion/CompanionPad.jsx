@@ -1,6 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import HardwareInput from "@/src/components/features/input/HardwareInput";
 import TouchSurface from "@/src/components/features/input/TouchSurface";
@@ -15,6 +15,9 @@ import { makeStyles } from "@/src/context/ThemeContext";
 import useKeyboardHeight from "@/src/hooks/session/useKeyboardHeight";
 import useCompanionStore from "@/src/store/useCompanionStore";
 
+// In a shorter window the keyboard and a top bar together would leave no trackpad.
+const HEIGHT_FOR_TOP_BAR = 500;
+
 /** The phone as a trackpad and keyboard. It only reports: the tablet decides what it all means. */
 export default function CompanionPad({ onDisconnect }) {
   useKeepAwake("companion", { suppressDeactivateWarnings: true });
@@ -23,26 +26,30 @@ export default function CompanionPad({ onDisconnect }) {
   const { tabletName, modifiers, shortcuts, composition, send } = useCompanionStore();
   const [keyboardOpen, setKeyboardOpen] = useState(true);
   const keyboardHeight = useKeyboardHeight();
+  const short = useWindowDimensions().height < HEIGHT_FOR_TOP_BAR;
   const leave = (
     <RoundButton kind="danger" label="Disconnect" icon="leave" onPress={onDisconnect} />
   );
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <TopBar title={tabletName} action={leave} style={styles.spaced} />
-      <GlassPanel solid role="region" aria-label="Trackpad" style={[styles.spaced, styles.pad]}>
-        <Glyph name="trackpad" size={32} color="placeholder" />
-        <Label color={composition ? "text" : "placeholder"}>{composition || "Trackpad"}</Label>
-        <HardwareInput
-          active
-          softwareKeyboard={keyboardOpen}
-          onSoftwareKeyboardHidden={() => setKeyboardOpen(false)}
-          onEvent={send}
-          style={StyleSheet.absoluteFill}
-        >
-          <TouchSurface onEvent={send} style={StyleSheet.absoluteFill} />
-        </HardwareInput>
-      </GlassPanel>
+      {!short && <TopBar title={tabletName} action={leave} style={styles.topBar} />}
+      <View style={styles.padRow}>
+        <GlassPanel solid role="region" aria-label="Trackpad" style={styles.pad}>
+          <Glyph name="trackpad" size={32} color="placeholder" />
+          <Label color={composition ? "text" : "placeholder"}>{composition || "Trackpad"}</Label>
+          <HardwareInput
+            active
+            softwareKeyboard={keyboardOpen}
+            onSoftwareKeyboardHidden={() => setKeyboardOpen(false)}
+            onEvent={send}
+            style={StyleSheet.absoluteFill}
+          >
+            <TouchSurface onEvent={send} style={StyleSheet.absoluteFill} />
+          </HardwareInput>
+        </GlassPanel>
+        {short && leave}
+      </View>
       <KeyboardBar
         modifiers={modifiers}
         shortcuts={shortcuts}
@@ -61,13 +68,20 @@ export default function CompanionPad({ onDisconnect }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   screen: { flex: 1 },
-  spaced: { marginHorizontal: space.sm, marginTop: space.sm },
+  topBar: { marginHorizontal: space.sm, marginTop: space.sm },
+  padRow: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: space.sm,
+    padding: space.sm,
+  },
   pad: {
     flex: 1,
+    alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    marginBottom: space.sm,
   },
   floor: { backgroundColor: colors.card },
 }));

@@ -12,6 +12,8 @@ const EDITING_KEYS = { escape: "Escape", tab: "Tab" };
 const ARROWS = { left: "Left arrow", down: "Down arrow", up: "Up arrow", right: "Right arrow" };
 // The bar's height is fixed, because the picture is fitted above it.
 const LARGEST_TEXT = 1.15;
+// Any narrower, the fixed keys fill their row and the keyboard's button moves to the one above.
+const WIDTH_FOR_SEVEN_KEYS = 342;
 
 /**
  * The keys that a software keyboard lacks. `modifiers` gives each one's state: "off", "latched" or
@@ -27,7 +29,9 @@ export default function KeyboardBar({
   onToggleKeyboard,
 }) {
   const styles = useStyles();
-  const { rows, height } = keyboardBarSize(useWindowDimensions().width);
+  const { width } = useWindowDimensions();
+  const { rows, height } = keyboardBarSize(width);
+  const cramped = width < WIDTH_FOR_SEVEN_KEYS;
 
   const modifierKeys = MODIFIER_ORDER.map((name) => {
     const { symbol, label } = MODIFIERS[name];
@@ -38,6 +42,7 @@ export default function KeyboardBar({
         text={symbol}
         label={state === "off" ? label : `${label}, ${state}`}
         state={state}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         onPress={() => onModifier(name)}
         style={rows === 2 && styles.stretched}
       />
@@ -49,6 +54,7 @@ export default function KeyboardBar({
         key={key}
         text={describeKey(key)}
         label={label}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         onPress={() => onKey(key)}
         style={style}
       />
@@ -66,19 +72,27 @@ export default function KeyboardBar({
       ))}
     </ScrollView>
   );
+  const toggle = (
+    <RoundButton
+      label={keyboardOpen ? "Close keyboard" : "Open keyboard"}
+      icon={keyboardOpen ? "keyboardOff" : "keyboard"}
+      onPress={onToggleKeyboard}
+    />
+  );
 
   return (
     <View role="toolbar" aria-label="Keyboard bar" style={[styles.bar, { height }]}>
-      {rows === 2 && <View style={styles.row}>{scroller}</View>}
+      {rows === 2 && (
+        <View style={styles.row}>
+          {scroller}
+          {cramped && toggle}
+        </View>
+      )}
       <View style={styles.row}>
         {modifierKeys}
         {keyCaps(EDITING_KEYS, rows === 2 && styles.stretched)}
         {rows === 1 && scroller}
-        <RoundButton
-          label={keyboardOpen ? "Close keyboard" : "Open keyboard"}
-          icon={keyboardOpen ? "keyboardOff" : "keyboard"}
-          onPress={onToggleKeyboard}
-        />
+        {!cramped && toggle}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DevicesDrawing from "@/src/components/features/macList/DevicesDrawing";
 import OptionGroup from "@/src/components/ui/option/OptionGroup";
 import OptionRow from "@/src/components/ui/option/OptionRow";
@@ -8,8 +9,12 @@ import { makeStyles } from "@/src/context/ThemeContext";
 /** Fills the second pane until something is opened in it. */
 export default function Welcome() {
   const styles = useStyles();
+  const { top, right, bottom } = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      style={{ marginTop: top, marginRight: right, marginBottom: bottom }}
+      contentContainerStyle={styles.content}
+    >
       <DevicesDrawing />
       <View style={styles.column}>
         <Label role="heading" variant="display" centered>

@@ -48,8 +48,8 @@ export default function Desktop({ connection }) {
       </HardwareInput>
 
       <View style={[styles.overPicture, layout.insets]}>
-        <SessionNotice />
         {showStats && <StatsOverlay session={connection.session} />}
+        <SessionNotice />
       </View>
       {layout.showsBar && <KeyboardArea input={connection.input} layout={layout} />}
       {!isPhone && <CompanionIndicator input={connection.input} safeArea={layout.safeArea} />}

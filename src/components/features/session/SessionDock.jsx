@@ -12,6 +12,9 @@ import useMenuKeys from "@/src/hooks/session/useMenuKeys";
 import useToolbarButtons from "@/src/hooks/session/useToolbarButtons";
 import useSettingsStore from "@/src/store/useSettingsStore";
 
+// In a narrower window, such as an iPad's Slide Over, the buttons fit only with no space between.
+const ROOMY_WIDTH = 360;
+
 /**
  * The floating toolbar. It lives in a bottom corner, clear of the Mac's Dock and menus, and folds
  * to a handle as soon as the desktop is used.
@@ -41,14 +44,15 @@ export default function SessionDock({ controls, layout }) {
     );
   }
   const side = { alignItems: onLeft ? "flex-start" : "flex-end" };
+  const tight = layout.window.width < ROOMY_WIDTH;
   return (
-    <View style={[styles.dock, place, styles.open, side]}>
-      <Toolbar controls={controls} layout={layout} onLeft={onLeft} />
+    <View style={[styles.dock, place, styles.open, tight && styles.tight, side]}>
+      <Toolbar controls={controls} layout={layout} onLeft={onLeft} tight={tight} />
     </View>
   );
 }
 
-function Toolbar({ controls, layout, onLeft }) {
+function Toolbar({ controls, layout, onLeft, tight }) {
   const styles = useStyles();
   const [hovered, setHovered] = useState(-1);
   const actions = useToolbarButtons(controls, layout);
@@ -79,7 +83,12 @@ function Toolbar({ controls, layout, onLeft }) {
         </View>
       )}
       <Animated.View entering={FadeIn.duration(120)}>
-        <GlassPanel solid role="toolbar" aria-label="Session" style={styles.toolbar}>
+        <GlassPanel
+          solid
+          role="toolbar"
+          aria-label="Session"
+          style={[styles.toolbar, tight && styles.tight]}
+        >
           {buttons.map(({ id, ...button }, index) => (
             <RoundButton
               key={id}
@@ -121,5 +130,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.round,
     borderColor: colors.outline,
   },
+  tight: { gap: 0, paddingHorizontal: 2 },
   selected: { outlineWidth: 2, outlineStyle: "solid", outlineColor: colors.accentText },
 }));

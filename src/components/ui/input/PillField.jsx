@@ -1,5 +1,6 @@
 import { useId, useState } from "react";
 import { Platform, TextInput, View } from "react-native";
+import { LARGEST_TEXT_SCALE } from "@/constants/typography";
 import RoundButton from "@/src/components/ui/button/RoundButton";
 import Label from "@/src/components/ui/text/Label";
 import { makeStyles, useTheme } from "@/src/context/ThemeContext";
@@ -32,6 +33,7 @@ export default function PillField({ label, error, hint, secret = false, onBlur, 
           spellCheck={false}
           disableFullscreenUI
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}
           secureTextEntry={secret && !revealed}

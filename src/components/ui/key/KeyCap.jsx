@@ -7,12 +7,25 @@ import { makeStyles } from "@/src/context/ThemeContext";
  * A key showing `text`: small on its own, a full-size button with `onPress`. `state` is "off",
  * "latched" (outlined) or "locked" (filled). `label` names it where the text is a symbol.
  */
-export default function KeyCap({ text, label = text, state = "off", onPress, style, ...props }) {
+export default function KeyCap({
+  text,
+  label = text,
+  state = "off",
+  maxFontSizeMultiplier,
+  onPress,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   // The bundled monospace face has no modifier symbols or arrows.
   const variant = /^[ -~]*$/.test(text) ? "key" : "strong";
   const face = (
-    <Label variant={variant} color={state === "locked" ? "onAccent" : "text"} numberOfLines={1}>
+    <Label
+      variant={variant}
+      color={state === "locked" ? "onAccent" : "text"}
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    >
       {text}
     </Label>
   );
