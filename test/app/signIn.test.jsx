@@ -88,6 +88,14 @@ test("the practice Mac connects on a tap, and its account is not stored", async 
   expect(world.secrets.size).toBe(0);
 });
 
+test("a question that was declined is not asked again by the list", async () => {
+  await tapRememberedMac(failWith("hostKeyChanged", { hostKey: "02" }));
+  await press("Cancel");
+  await press("Back");
+  expect(screen.getByRole("heading", { name: "Macs" })).toBeOnTheScreen();
+  expect(screen.queryByText("This Mac's identity has changed.")).toBeNull();
+});
+
 test.each(["Connecting", "Authenticating", "Negotiating"])("%s can be cancelled", async (step) => {
   await tapRememberedMac({ stopAt: step.toLowerCase() });
   expect(screen.getByRole("progressbar", { name: step })).toBeOnTheScreen();

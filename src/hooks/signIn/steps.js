@@ -5,4 +5,9 @@ export const STEPS = [
   { state: "negotiating", label: "Negotiating" },
 ];
 
+export const ASKING_AT_THE_MAC = {
+  title: "Waiting for the person at the Mac",
+  message: "They have been asked to allow screen sharing.",
+};
+
 export const isConnecting = (state) => !["idle", "ended", "failed"].includes(state);

@@ -18,9 +18,11 @@ async function knownAttempt(mac) {
   return credentials && { credentials, remember: true };
 }
 
-function stopConnecting() {
-  const session = useSessionStore.getState();
-  if (isConnecting(session.state)) session.disconnect();
+/** Ends the attempt under way, or forgets the failed one and the password kept for its Retry. */
+function dropAttempt() {
+  const { state, disconnect, dismissError } = useSessionStore.getState();
+  if (isConnecting(state)) disconnect();
+  else dismissError();
 }
 
 /**
@@ -63,7 +65,7 @@ export default function useSignIn(mac, onKnownAccount) {
   function cancel() {
     attemptCount.current++;
     setStep({ name: "resting" });
-    stopConnecting();
+    dropAttempt();
   }
 
   const begin = useEffectEvent((attempt) => {
@@ -74,8 +76,7 @@ export default function useSignIn(mac, onKnownAccount) {
 
   useEffect(() => {
     const mine = ++attemptCount.current;
-    stopConnecting();
-    useSessionStore.getState().dismissError();
+    dropAttempt();
     knownAttempt(mac).then((attempt) => mine === attemptCount.current && begin(attempt));
   }, [mac]);
 

@@ -4,24 +4,21 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import GlassPanel from "@/src/components/layout/GlassPanel";
 import Label from "@/src/components/ui/text/Label";
 import { makeStyles, useTheme } from "@/src/context/ThemeContext";
+import { ASKING_AT_THE_MAC } from "@/src/hooks/signIn/steps";
 import useSessionStore from "@/src/store/useSessionStore";
 
 // Keeps the card above the open toolbar where a keyboard leaves little room.
 const TOOLBAR_CLEARANCE = 90;
 
-const ASKING = {
-  title: "Waiting for the person at the Mac",
-  detail: "They have been asked to allow screen sharing.",
-};
 const RECONNECTING = {
   title: "Reconnecting",
-  detail: "Input is paused until the Mac is back.",
+  message: "Input is paused until the Mac is back.",
 };
 const RESIZING = { title: "Updating the display" };
 const NEGOTIATING = { title: "Negotiating" };
 
 function noticeFor({ state, resizing, waitingForPermission }) {
-  if (waitingForPermission) return ASKING;
+  if (waitingForPermission) return ASKING_AT_THE_MAC;
   if (state === "reconnecting") return RECONNECTING;
   if (state === "suspended") return null;
   if (resizing) return RESIZING;
@@ -45,9 +42,9 @@ export default function SessionNotice() {
         <ActivityIndicator aria-hidden color={colors.accentText} />
         <View style={styles.words}>
           <Label variant="strong">{notice.title}</Label>
-          {notice.detail && (
+          {notice.message && (
             <Label variant="detail" color="muted">
-              {notice.detail}
+              {notice.message}
             </Label>
           )}
         </View>

@@ -6,7 +6,7 @@ import Glyph from "@/src/components/ui/icon/Glyph";
 import Notice from "@/src/components/ui/notice/Notice";
 import Label from "@/src/components/ui/text/Label";
 import { makeStyles, useTheme } from "@/src/context/ThemeContext";
-import { isConnecting, STEPS } from "@/src/hooks/signIn/steps";
+import { ASKING_AT_THE_MAC, isConnecting, STEPS } from "@/src/hooks/signIn/steps";
 import useSessionStore from "@/src/store/useSessionStore";
 
 function stepIndex(state) {
@@ -44,12 +44,7 @@ export default function ConnectionProgress({ onCancel }) {
           </View>
         ))}
       </View>
-      {waiting && (
-        <Notice
-          title="Waiting for the person at the Mac"
-          message="They have been asked to allow screen sharing."
-        />
-      )}
+      {waiting && <Notice {...ASKING_AT_THE_MAC} />}
       <PillButton kind="secondary" label="Cancel" onPress={onCancel} />
     </GlassPanel>
   );
