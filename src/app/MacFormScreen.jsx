@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import DeleteMac from "@/src/components/features/macForm/DeleteMac";
+import ForgetPassword from "@/src/components/features/macForm/ForgetPassword";
 import MacForm from "@/src/components/features/macForm/MacForm";
 import DiscardGuard from "@/src/components/layout/DiscardGuard";
 import Page from "@/src/components/layout/Page";
@@ -16,7 +17,10 @@ export default function MacFormScreen({ navigation, route }) {
   const mac = route.params?.mac;
   const [id] = useState(() => mac?.id ?? newId());
   const [done, setDone] = useState(false);
-  const { saveMac, removeMac } = useMacStore.getState();
+  const rememberCredentials = useMacStore(({ macs }) =>
+    macs.some((saved) => saved.id === id && saved.rememberCredentials),
+  );
+  const { saveMac, removeMac, forgetPassword } = useMacStore.getState();
   const otherMacs = () => useMacStore.getState().macs.filter((other) => other.id !== id);
 
   const form = useForm({
@@ -28,19 +32,31 @@ export default function MacFormScreen({ navigation, route }) {
     resolver: formResolver((text) => readMacForm(text, otherMacs())),
   });
 
-  function finish(stored) {
-    // A Retry left over from before would use the old address, or save a deleted Mac again.
+  // A Retry left over from before would use the old address, and store again what was removed.
+  function dropRetry() {
     const session = useSessionStore.getState();
-    if (stored && session.macId === id) session.disconnect();
+    if (session.macId === id) session.disconnect();
+  }
+
+  function finish(stored) {
+    if (stored) dropRetry();
     setDone(stored);
   }
 
-  const save = async (values) =>
-    finish(await saveMac(mac ? applyMacForm(mac, values) : { id, source: "manual", ...values }));
+  async function save(values) {
+    const fields = mac ? applyMacForm(mac, values) : { id, source: "manual", ...values };
+    finish(await saveMac({ ...fields, rememberCredentials }));
+  }
+
+  function forget() {
+    dropRetry();
+    forgetPassword(id);
+  }
 
   return (
     <Page narrow title={mac ? "Edit Mac" : "Add Mac"} onBack={navigation.goBack}>
       <MacForm form={form} autoFocus={!mac} onSubmit={save} />
+      {rememberCredentials && <ForgetPassword onForget={forget} />}
       {mac && <DeleteMac name={mac.name} onDelete={async () => finish(await removeMac(id))} />}
       <DiscardGuard unsaved={form.formState.isDirty} done={done} />
     </Page>

@@ -28,6 +28,14 @@ const useMacStore = create((set, get) => ({
     return mac ? get().saveMac({ ...mac, ...patch }) : false;
   },
 
+  forgetPassword(id) {
+    const forget = async () => {
+      await deleteCredentials(id);
+      await get().updateMac(id, { rememberCredentials: false });
+    };
+    return reportFailure(forget(), "Couldn't remove the saved password. Try again.");
+  },
+
   // The password goes first: a Mac that is still listed can be deleted again.
   removeMac(id) {
     const remove = async () => {

@@ -123,13 +123,30 @@ describe("the Mac form", () => {
     expect(await storedMacs()).toMatchObject([{ name: "Desk", host: "10.0.0.2" }]);
   });
 
+  test("forgets a saved password, so that another account can sign in", async () => {
+    await storeMac({ ...DESK, hostKey: "ab" }, ACCOUNT);
+    await startApp();
+    await press("Edit Desk");
+    await press("Forget saved password");
+    await press("Forget");
+    expect(world.secrets.has("credential.desk")).toBe(false);
+    await press("Save");
+    expect(await storedMacs()).toMatchObject([{ hostKey: "ab", rememberCredentials: false }]);
+
+    await press(/^Desk,/);
+    expect(screen.getByLabelText("Username")).toHaveDisplayValue("");
+    expect(world.links).toHaveLength(0);
+  });
+
   test("renames a Mac, and deletes it with its password after asking", async () => {
     await storeMac({ ...DESK, hostKey: "ab" }, ACCOUNT);
     await startApp();
     await press("Edit Desk");
     await type("Name", "Office");
     await press("Save");
-    expect(await storedMacs()).toMatchObject([{ id: "desk", name: "Office", hostKey: "ab" }]);
+    expect(await storedMacs()).toMatchObject([
+      { id: "desk", name: "Office", hostKey: "ab", rememberCredentials: true },
+    ]);
 
     await press("Edit Office");
     await press("Delete this Mac");

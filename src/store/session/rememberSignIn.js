@@ -20,12 +20,8 @@ export function rememberSignIn({ mac, hostKey, credentials, remember }) {
 }
 
 /** Deletes the saved password if it is the one that was refused. A typo must not cost a good one. */
-export function forgetRefusedPassword(macId, refused) {
-  const forget = async () => {
-    const saved = await loadCredentials(macId);
-    if (saved?.username !== refused.username || saved?.password !== refused.password) return;
-    useMacStore.getState().updateMac(macId, { rememberCredentials: false });
-    await deleteCredentials(macId);
-  };
-  reportFailure(forget(), NOT_REMOVED);
+export async function forgetRefusedPassword(macId, refused) {
+  const saved = await loadCredentials(macId);
+  if (saved?.username !== refused.username || saved?.password !== refused.password) return;
+  await useMacStore.getState().forgetPassword(macId);
 }
