@@ -4,11 +4,8 @@ import {
   ensureLocalNetworkAccess,
   watchLocalNetwork,
 } from "@/src/services/discovery";
-import { systemClock, Timer } from "@/src/utils/clock";
-import { announcedAddresses, mergeAnnouncement } from "@/src/utils/macRows";
-
-// A busy network announces its Macs in a burst, and the list is drawn once for all of them.
-const BATCH_MS = 50;
+import { followServices } from "@/src/services/discovery/followServices";
+import { announcedAddresses } from "@/src/utils/macRows";
 
 /** What the local network looks like: whether it can be used, and the Macs announced on it. */
 const useNearbyStore = create((set, get) => ({
@@ -18,26 +15,14 @@ const useNearbyStore = create((set, get) => ({
 
   /** Follows the network until the returned function is called. */
   watch() {
-    const known = new Map();
-    const batch = new Timer(systemClock);
-    const publishSoon = () =>
-      batch.running || batch.start(BATCH_MS, () => set({ services: [...known.values()] }));
-
     const discovery = createDiscovery();
-    discovery.on("found", (found) => {
-      const service = mergeAnnouncement(known.get(found.serviceName), found);
-      known.set(found.serviceName, { ...service, seenAt: systemClock.wall() });
-      publishSoon();
-    });
-    discovery.on("lost", ({ serviceName }) => known.delete(serviceName) && publishSoon());
     discovery.on("status", (status) => set({ denied: status === "denied" }));
-    discovery.start();
+    const stopFollowing = followServices(discovery, (services) => set({ services }));
     const stopWatchingNetwork = watchLocalNetwork((online) => set({ online }));
 
     return () => {
       stopWatchingNetwork();
-      discovery.stop();
-      batch.stop();
+      stopFollowing();
       set({ online: true, denied: false, services: [] });
     };
   },

@@ -51,6 +51,4 @@ export const createDiscovery = (type = "_rfb._tcp") => new BridgeDiscovery(type)
 export const ensureLocalNetworkAccess = async () => true;
 
 /** A desktop always has loopback, where the practice Mac is. */
-export const hasLocalNetwork = async () => true;
-
 export const watchLocalNetwork = () => () => {};
