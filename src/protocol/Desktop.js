@@ -40,7 +40,6 @@ export class Desktop {
 
     this.clipboard = new MacClipboard({ channel, clock, watching: options.watchClipboard });
     this.clipboard.on("item", (item) => report("clipboard", item));
-    this.clipboard.on("failed", fail);
 
     const { display: size, displayId } = options;
     const { captureRestricted } = mac;
@@ -171,7 +170,9 @@ export class Desktop {
   }
 
   async #onCursor(rectangle) {
-    const shape = await this.#shapes.select(rectangle, createPacer(this.#context.clock));
+    const pace = createPacer(this.#context.clock);
+    // A shape that will not inflate is not worth the connection, and would come again on the next.
+    const shape = await this.#shapes.select(rectangle, pace).catch(() => null);
     if (!shape || shape === this.#cursor) return;
     this.#cursor = shape;
     this.#reportCursor();

@@ -171,6 +171,7 @@ export class ClipboardSync extends Emitter {
     this.#echoesDue = [];
     this.#onMac = hash ? [hash] : [];
     if (!this.#enabled) return;
+    if (item.kind === "unreadable") return this.#notify("clipboardUnusable");
     if (!hash) return this.#notify("clipboardTooLarge");
 
     try {

@@ -10,6 +10,15 @@ export const toHex = (bytes) =>
 export const fromHex = (text) =>
   Uint8Array.from(text.match(/[0-9a-f]{2}/gi) ?? [], (pair) => parseInt(pair, 16));
 
+/** `text` as UTF-8, about `units` code units at a time, and never half a character. */
+export function* utf8Slices(text, units) {
+  for (let at = 0, end; at < text.length; at = end) {
+    const splitsPair = text.codePointAt(at + units - 1) > 0xffff;
+    end = at + units + (splitsPair ? 1 : 0);
+    yield toUtf8(text.slice(at, end));
+  }
+}
+
 export const totalLength = (parts) => parts.reduce((sum, part) => sum + part.length, 0);
 
 /** Joins byte arrays, typed or plain. */

@@ -15,13 +15,12 @@ function setUp() {
   const clipboard = new MacClipboard({ channel, clock, watching: true });
   const seen = [];
   clipboard.on("item", (item) => seen.push(item));
-  clipboard.on("failed", ({ code }) => seen.push(code));
   const receive = async (message) => {
     clipboard.onContents((await noticesIn(message, 5000))[0]);
     await clock.run(0);
     return seen.splice(0);
   };
-  return { clipboard, written, receive };
+  return { channel, clipboard, written, receive };
 }
 
 const counted = (bytes) => concat(u32(bytes.length), bytes);
@@ -104,7 +103,7 @@ test("the best flavour within the limit is taken", async () => {
 
 test("inflating stops at the declared size", async () => {
   const message = messageOf([flavour("public.png", new Uint8Array(5_000_000))], 100);
-  assert.deepEqual(await setUp().receive(message), ["malformed"]);
+  assert.deepEqual(await setUp().receive(message), [{ kind: "unreadable" }]);
 });
 
 test("one fetch is out at a time, and only the newest contents count", async () => {
@@ -126,5 +125,30 @@ test("nothing is fetched while the watch is off", () => {
   clipboard.setWatching(false);
   clipboard.renewWatch();
   clipboard.onChanged();
+  assert.deepEqual(written, []);
+});
+
+test("input goes ahead of an item that is still being packed", async () => {
+  const { channel, clipboard, written, receive } = setUp();
+  const item = { kind: "image", type: "png", bytes: new Uint8Array(1_000_000).fill(7) };
+  const release = Uint8Array.of(0x10);
+  const writing = clipboard.write(item);
+  channel.send(release);
+  assert.deepEqual(written.splice(0), [release]);
+  // A fetch would overtake the item too, and bring back what it is about to replace.
+  clipboard.onChanged();
+  await writing;
+  assert.deepEqual(await receive(concat(...written)), [item]);
+});
+
+test("an item that is still being packed gives way to a newer one, and to leaving", async () => {
+  const { clipboard, written, receive } = setUp();
+  const large = { kind: "text", text: "old".repeat(300_000) };
+  const small = { kind: "text", text: "new" };
+  await Promise.all([clipboard.write(large), clipboard.write(small)]);
+  assert.equal(written.length, 1);
+  assert.deepEqual(await receive(written.pop()), [small]);
+
+  await Promise.all([clipboard.write(large), clipboard.close()]);
   assert.deepEqual(written, []);
 });

@@ -48,9 +48,9 @@ test("nothing comes between the records of a long message", async () => {
   channel.startRecords(KEYS, () => {});
   const long = (value) => new Uint8Array(150_000).fill(value);
   channel.send(Uint8Array.of(1));
-  channel.sendLong(async () => [long(2)]);
+  channel.sendLong([long(2)]);
   channel.send(Uint8Array.of(3));
-  channel.sendLong(async () => [long(4)]);
+  channel.sendLong([long(4)]);
   channel.send(Uint8Array.of(5));
   await channel.flushed();
   channel.send(Uint8Array.of(6));

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+import { hex } from "../../tools/practice-mac/wire/bytes.js";
 import { scenario } from "../support/virtualSession.js";
 
 const SLOW = { resizeMs: 500, answerDelayMs: 300 };
@@ -181,5 +182,17 @@ test(
     }
     assert.ok(await clock.run(5000, () => !session.snapshot.resizing));
     assert.equal(session.snapshot.remoteWidth, 2360);
+  }),
+);
+
+test(
+  "a cursor shape that will not inflate is skipped",
+  scenario({}, async ({ session, mac, expectLive }) => {
+    await expectLive();
+    const shapes = [];
+    session.on("cursor", (shape) => shapes.push(shape));
+    mac.sendMessage(hex("00000001 00000000 00020002 00000450 00000009 00000003 616263"));
+    await expectLive();
+    assert.deepEqual([shapes, mac.signIns.length], [[], 1]);
   }),
 );

@@ -3,6 +3,7 @@ import { randomBytes } from "node:crypto";
 import test from "node:test";
 import { Input } from "../../src/input/Input.js";
 import { systemClock } from "../../src/utils/clock.js";
+import { clipboard } from "../../tools/practice-mac/wire/macMessages.js";
 import { Hands } from "../support/Hands.js";
 import { withPracticeMac } from "../support/practiceMac.js";
 import { openSyncedSession } from "../support/syncedSession.js";
@@ -102,4 +103,15 @@ test("an image over 10 MB on the Mac gives a notice, and the next copy still cro
   await waitFor(() => notices.length > 0, "the notice");
   await macCopies(text("next"));
   assert.deepEqual([notices, device.writes], [["clipboardTooLarge"], [text("next")]]);
+});
+
+test("a damaged item from the Mac gives a notice, and the connection goes on", async (t) => {
+  const { mac, device, sync, macCopies } = await rig(t);
+  const notices = [];
+  sync.on("notice", ({ code }) => notices.push(code));
+  mac.sendMessage(clipboard(0, Buffer.from("not an archive")));
+  await waitFor(() => notices.length > 0, "the notice");
+  await macCopies(text("next"));
+  assert.deepEqual([notices, device.writes], [["clipboardUnusable"], [text("next")]]);
+  assert.equal(mac.signIns.length, 1);
 });

@@ -7,7 +7,37 @@ import { readArchive, writeArchive } from "./archive.js";
 
 const FETCH_MS = 10_000;
 
-/** The Mac's clipboard. Events: `item`, `failed(error)`. */
+/** Runs `work(pace)` in slices, and gives up with null once `isWanted()` no longer holds. */
+async function whileWanted(clock, isWanted, work) {
+  const slice = createPacer(clock);
+  const pace = async () => {
+    await slice();
+    if (!isWanted()) throw new Error("No longer wanted");
+  };
+  try {
+    return await work(pace);
+  } catch (error) {
+    if (isWanted()) throw error;
+    return null;
+  }
+}
+
+async function unpack({ rawSize, chunks }, pace) {
+  if (!chunks) return { kind: "tooLarge" };
+  return readArchive(inflatingStream(chunks, "clipboard", pace), rawSize, pace);
+}
+
+async function pack(item, pace) {
+  const archive = await writeArchive(item, pace);
+  const [first, ...rest] = await storeInZlib(archive, pace);
+  const sizes = concat(u32(totalLength(archive)), u32(first.length + totalLength(rest)));
+  return [concat([0x1f, 0, 0, 0], u32(0), sizes, first), ...rest];
+}
+
+/**
+ * The Mac's clipboard. It emits `item`: text, an image, or `{ kind: "tooLarge" | "unreadable" }`.
+ * A bad archive costs only that item, since the message around it was read to its end.
+ */
 export class MacClipboard extends Emitter {
   #channel;
   #clock;
@@ -19,6 +49,8 @@ export class MacClipboard extends Emitter {
   /** Rises whenever an item that is still being unpacked goes out of date. */
   #generation = 0;
   #fetchedGeneration = 0;
+  /** The write that is being packed, or null. */
+  #packing = null;
 
   constructor({ channel, clock, watching }) {
     super();
@@ -42,7 +74,8 @@ export class MacClipboard extends Emitter {
   }
 
   onChanged() {
-    if (!this.#watching) return;
+    // What is being packed will replace the change, and bring a notice of its own.
+    if (!this.#watching || this.#packing) return;
     this.#changedAgain = this.#fetchTimer.running;
     if (this.#changedAgain) return;
     this.#fetchedGeneration = ++this.#generation;
@@ -51,7 +84,7 @@ export class MacClipboard extends Emitter {
   }
 
   /** Unpacks in the background, so that other messages are not held up. */
-  onContents({ rawSize, chunks }) {
+  onContents(contents) {
     // What we wrote after asking is newer than this reply.
     const isStale = this.#fetchTimer.running && this.#fetchedGeneration !== this.#generation;
     this.#fetchTimer.stop();
@@ -60,32 +93,31 @@ export class MacClipboard extends Emitter {
 
     const generation = ++this.#generation;
     const isCurrent = () => generation === this.#generation;
-    const slice = createPacer(this.#clock);
-    const pace = async () => {
-      await slice();
-      if (!isCurrent()) throw new Error("Superseded");
-    };
-    const unpacked = chunks
-      ? readArchive(inflatingStream(chunks, "clipboard", pace), rawSize, pace)
-      : Promise.resolve({ kind: "tooLarge" });
-    unpacked.then(
-      (item) => item && isCurrent() && this.emit("item", item),
-      (error) => isCurrent() && this.emit("failed", error),
-    );
+    whileWanted(this.#clock, isCurrent, (pace) => unpack(contents, pace))
+      .catch(() => ({ kind: "unreadable" }))
+      .then((item) => item && isCurrent() && this.emit("item", item));
   }
 
-  write(item) {
+  /**
+   * Resolves once the item is on the wire, or a newer one has taken its place. Packing a large one
+   * takes seconds on a device, so input goes ahead meanwhile; a paste must wait for the promise.
+   */
+  async write(item) {
+    const packing = Symbol();
+    const isNewest = () => this.#packing === packing;
+    this.#packing = packing;
     this.#generation++;
-    return this.#channel.sendLong(async (pace) => {
-      const archive = await writeArchive(item, pace);
-      const [first, ...rest] = await storeInZlib(archive, pace);
-      const sizes = concat(u32(totalLength(archive)), u32(first.length + totalLength(rest)));
-      return [concat([0x1f, 0, 0, 0], u32(0), sizes, first), ...rest];
-    });
+    try {
+      const parts = await whileWanted(this.#clock, isNewest, (pace) => pack(item, pace));
+      if (isNewest()) return this.#channel.sendLong(parts);
+    } finally {
+      if (isNewest()) this.#packing = null;
+    }
   }
 
   close() {
     this.#watching = false;
+    this.#packing = null;
     this.#generation++;
     this.#fetchTimer.stop();
   }

@@ -1,4 +1,4 @@
-import { concat, fromUtf8, toUtf8, totalLength, u32 } from "../../utils/bytes.js";
+import { concat, fromUtf8, toUtf8, totalLength, u32, utf8Slices } from "../../utils/bytes.js";
 import { malformed } from "../../utils/errors.js";
 import { MAX_CLIPBOARD_BYTES } from "../linkInterface.js";
 
@@ -16,11 +16,8 @@ const FLAVOURS = [
 
 async function encodeText(text, pace) {
   const parts = [];
-  for (let at = 0; at < text.length;) {
-    const splitsPair = text.codePointAt(at + TEXT_STEP - 1) > 0xffff;
-    const end = at + TEXT_STEP + (splitsPair ? 1 : 0);
-    parts.push(toUtf8(text.slice(at, end)));
-    at = end;
+  for (const part of utf8Slices(text, TEXT_STEP)) {
+    parts.push(part);
     await pace();
   }
   return parts;

@@ -50,16 +50,16 @@ export class Channel {
   }
 
   /**
-   * Sends one long message a slice at a time. `prepare(pace)` resolves to its parts. Nothing may
-   * come between them, and whatever is sent after this call follows it.
+   * Sends the parts of one long message a slice at a time. Nothing may come between them, so
+   * whatever is sent after this call follows it.
    */
-  sendLong(prepare) {
+  sendLong(parts) {
     const behind = [];
     this.#held = behind;
     const sent = this.#longSends.then(async () => {
       const pace = createPacer(this.#clock);
       try {
-        for (const part of await prepare(pace)) {
+        for (const part of parts) {
           for (let at = 0; at < part.length && !this.#closed; at += MAX_RECORD_BODY) {
             this.#write(part.subarray(at, at + MAX_RECORD_BODY));
             await pace();
