@@ -106,6 +106,14 @@ test("a connection cut anywhere on the way in fails with a message, or recovers"
   }
 });
 
+test("the longest username signs in, and a longer one is an incorrect username", async () => {
+  await scenario({ mac: { user: "u".repeat(234) } }, ({ reach }) => reach("streaming"))();
+  await scenario({ mac: { user: "u".repeat(235) } }, async ({ session, reach }) => {
+    await reach("failed");
+    assert.equal(session.snapshot.error.code, "wrongCredentials");
+  })();
+});
+
 test("the wait for the person at the Mac is shown, and ends when they agree", async () => {
   const rig = await virtualSession({ faults: { loginChoice: "pending" } });
   await rig.clock.run(45_000);

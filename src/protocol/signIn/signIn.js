@@ -11,7 +11,8 @@ const Kind = { keyRequest: 0, password: 1, srp: 2 };
 const RSA_PKCS1_PADDING = 1;
 const MAX_REPLY_BYTES = 8192;
 const MAX_ITERATIONS = 1_000_000;
-const MAX_SRP_USERNAME_BYTES = 238;
+// One RSA block holds 245 bytes, and the fields around the name take 11.
+const MAX_SRP_USERNAME_BYTES = 234;
 const CREDENTIAL_FIELD_BYTES = 64;
 // The sizes to which Apple's own viewer pads these two messages.
 const IDENTITY_MESSAGE_BYTES = 650;
