@@ -1,10 +1,10 @@
 import { Timer } from "../utils/clock.js";
 import { Emitter } from "../utils/Emitter.js";
 import { describeFailure } from "../utils/errors.js";
-import { Attempt } from "./Attempt.js";
+import { Attempts } from "./Attempts.js";
 import { DisplayChoice } from "./DisplayChoice.js";
 import { isWorthRetrying, RETRY_WAITS_MS } from "./retries.js";
-import { IDLE_SNAPSHOT } from "./snapshot.js";
+import { Status } from "./Status.js";
 
 const SUSPENSION_MS = 30_000;
 const SIGN_IN_STATES = ["connecting", "authenticating", "negotiating"];
@@ -14,19 +14,16 @@ const SIGN_IN_STATES = ["connecting", "authenticating", "negotiating"];
  *
  *   idle → connecting → authenticating → negotiating → streaming ⇄ suspended, reconnecting
  *
- * and from any of them to ended or failed. Input goes through only while streaming, and
- * `live(false)` is emitted just before that stops, so that held keys can still be released.
+ * and from any of them to ended or failed. Input goes through only while streaming.
  */
 export class Session extends Emitter {
-  snapshot = IDLE_SNAPSHOT;
-  #createLink;
+  #status = new Status(this);
+  #attempts;
   #clock;
   #options = null;
   #display = null;
   /** The wait for the next attempt, or for the end of a suspension. */
   #timer;
-  #attempt = null;
-  #linksLeft = Promise.resolve();
   #hasStreamed = false;
   #inBackground = false;
   #retries = 0;
@@ -34,25 +31,35 @@ export class Session extends Emitter {
 
   constructor({ createLink, clock }) {
     super();
-    this.#createLink = createLink;
+    this.#attempts = new Attempts({ createLink, clock, listeners: this.#listeners });
     this.#clock = clock;
     this.#timer = new Timer(clock);
   }
 
-  /** `host` may be a function, asked again at each attempt, because addresses move. */
+  get snapshot() {
+    return this.#status.snapshot;
+  }
+
   start(options) {
     const { id = null, macId = null, presetId = "native", audioMuted = false } = options;
     const displayMode = options.displayMode ?? "virtual";
     this.#options = { ...options };
-    const onSettled = () => this.#applySize();
-    this.#display = new DisplayChoice({ ...options, presetId, clock: this.#clock, onSettled });
-    this.#update({ id, macId, presetId, displayMode, audioMuted, state: "connecting" });
+    this.#display = new DisplayChoice(
+      { ...options, presetId },
+      {
+        clock: this.#clock,
+        status: this.#status,
+        liveLink: () => this.#liveLink,
+        onNotice: (notice) => this.emit("notice", notice),
+      },
+    );
+    this.#status.update({ id, macId, presetId, displayMode, audioMuted, state: "connecting" });
     this.#connect();
   }
 
   setPreset(presetId) {
     this.#changeDisplay({ presetId, size: undefined });
-    this.#update({ presetId });
+    this.#status.update({ presetId });
     this.#setDisplayMode("virtual");
   }
 
@@ -73,7 +80,7 @@ export class Session extends Emitter {
   }
 
   setMuted(audioMuted) {
-    this.#update({ audioMuted });
+    this.#status.update({ audioMuted });
     this.#link?.setMuted(audioMuted);
   }
 
@@ -101,7 +108,7 @@ export class Session extends Emitter {
     if (!this.#attempt) return this.#retryLater();
     this.#attempt.resume();
     if (this.#attempt.phase === "streaming") this.#enterStreaming();
-    else this.#enter("reconnecting");
+    else this.#status.enter("reconnecting");
   }
 
   /** Ends the session, or cancels it at any step. Resolves once the Mac has been left. */
@@ -109,7 +116,7 @@ export class Session extends Emitter {
     this.#finish("ended");
     // A listener hears of a failure just before the link is dropped.
     await Promise.resolve();
-    await this.#linksLeft;
+    await this.#attempts.allLeft;
   }
 
   sendKey(event) {
@@ -132,16 +139,16 @@ export class Session extends Emitter {
     await this.#liveLink?.sendClipboard(item);
   }
 
+  get #attempt() {
+    return this.#attempts.current;
+  }
+
   get #link() {
     return this.#attempt?.link;
   }
 
-  get #isStreaming() {
-    return this.snapshot.state === "streaming";
-  }
-
   get #liveLink() {
-    return this.#isStreaming ? this.#link : null;
+    return this.#status.isStreaming ? this.#link : null;
   }
 
   get #isOver() {
@@ -149,30 +156,20 @@ export class Session extends Emitter {
   }
 
   #connect() {
-    const { host, port, credentials, clipboardSync, ...options } = this.#options;
-    const link = this.#createLink();
-    this.#attempt = new Attempt(link, this.#clock, this.#listeners);
-    link.connect(typeof host === "function" ? host() : host, port, credentials, {
-      display: this.snapshot.displayMode === "virtual" ? this.#display.request() : null,
-      displayId: options.displayId,
-      hostKey: options.hostKey,
-      allowPasswordSignIn: options.allowPasswordSignIn,
-      allowH264: options.allowH264,
-      muted: this.snapshot.audioMuted,
-      watchClipboard: clipboardSync,
-    });
+    const wishes = { display: this.#display.request(), muted: this.snapshot.audioMuted };
+    const link = this.#attempts.open(this.#options, wishes);
     if (this.#inBackground) link.suspend();
   }
 
   #listeners = {
     emit: (event, payload) => this.emit(event, payload),
-    update: (change) => this.#update(change(this.snapshot)),
+    update: (change) => this.#status.update(change(this.snapshot)),
     onStreamStarted: () => this.#onStreamStarted(),
-    onSizeRefused: (size) => this.#tell(this.#display.onRefused(size)),
+    onSizeRefused: (size) => this.#display.onRefused(size),
     onFailure: (failure) => this.#onFailure(failure),
     onLinkLost: () => this.#onFailure(describeFailure("connectionLost")),
     onProgress: (state) => {
-      if (!this.#hasStreamed && SIGN_IN_STATES.includes(state)) this.#update({ state });
+      if (!this.#hasStreamed && SIGN_IN_STATES.includes(state)) this.#status.update({ state });
     },
     onSignedIn: ({ hostKey }) => {
       this.#options.hostKey = hostKey;
@@ -180,15 +177,13 @@ export class Session extends Emitter {
     },
     onStreamLost: () => {
       this.#wasDropped = true;
-      this.#enter("reconnecting");
+      this.#status.enter("reconnecting");
     },
   };
 
   #dropLink() {
-    const attempt = this.#attempt;
-    this.#attempt = null;
-    if (attempt) this.#linksLeft = Promise.all([this.#linksLeft, attempt.leave()]).then(() => {});
-    this.#update({ waitingForPermission: false, resizing: false, watchOnly: false });
+    this.#attempts.drop();
+    this.#status.update({ waitingForPermission: false, resizing: false, watchOnly: false });
   }
 
   #onStreamStarted() {
@@ -202,25 +197,22 @@ export class Session extends Emitter {
 
   #enterSuspended() {
     this.#timer.start(SUSPENSION_MS, () => this.#dropLink());
-    this.#enter("suspended", { suspendedAt: this.#clock.wall() });
+    this.#status.enter("suspended", { suspendedAt: this.#clock.wall() });
   }
 
   #enterStreaming() {
     const reconnects = this.snapshot.reconnects + (this.#wasDropped ? 1 : 0);
     this.#wasDropped = false;
-    this.#enter("streaming", { reconnects });
-    this.#applySize();
+    this.#status.enter("streaming", { reconnects });
+    this.#display.apply();
   }
 
   #onFailure(failure) {
-    const isVirtual = this.snapshot.displayMode === "virtual";
-    if (failure.decoderFailed && isVirtual && this.#tell(this.#display.onUndecodable())) {
-      return this.#startAfresh();
-    }
+    if (failure.decoderFailed && this.#display.onUndecodable()) return this.#startAfresh();
     if (!this.#hasStreamed || !isWorthRetrying(failure)) return this.#finish("failed", failure);
     // A Mac that is there but never answers a resize has refused it, and would again.
     const ignoredResize = failure.code === "displayStalled" && this.snapshot.resizing;
-    if (ignoredResize && this.#attempt.watchdog.tcpIsAlive) this.#tell(this.#display.onRefused());
+    if (ignoredResize && this.#attempt.watchdog.tcpIsAlive) this.#display.onRefused();
     if (this.#inBackground) return this.#dropLink();
     if (this.#retries === RETRY_WAITS_MS.length) return this.#finish("failed", failure);
     this.#retryLater();
@@ -232,12 +224,12 @@ export class Session extends Emitter {
   }
 
   #reconnectAfter(ms) {
-    if (this.#hasStreamed) this.#enter("reconnecting");
+    if (this.#hasStreamed) this.#status.enter("reconnecting");
     if (this.#isOver) return;
     this.#dropLink();
     // To a Mac that is still being left, the new connection would be a second viewer.
     this.#timer.start(ms, async () => {
-      await this.#linksLeft;
+      await this.#attempts.allLeft;
       const isPaused = this.#inBackground && this.#hasStreamed;
       if (!this.#isOver && !this.#link && !isPaused && !this.#timer.running) this.#connect();
     });
@@ -250,7 +242,7 @@ export class Session extends Emitter {
   /** A virtual display is asked for as a connection opens, so the other mode needs a new one. */
   #setDisplayMode(displayMode) {
     if (this.#isOver || displayMode === this.snapshot.displayMode) return;
-    this.#update({ displayMode });
+    this.#status.update({ displayMode });
     this.#startAfresh();
   }
 
@@ -259,46 +251,13 @@ export class Session extends Emitter {
     else this.#reconnectAfter(0);
   }
 
-  #applySize() {
-    if (!this.#liveLink || this.snapshot.displayMode !== "virtual") return;
-    const size = this.#display.requestIfChanged();
-    if (!size) return;
-    this.#update({ resizing: true });
-    this.#link?.setPreset(size.width, size.height, size.scale);
-  }
-
-  /** Shows what the display choice made of a size that did not work, if anything. */
-  #tell(notice) {
-    if (!notice) return false;
-    this.#update({ presetId: this.#display.presetId });
-    this.emit("notice", notice);
-    this.#applySize();
-    return true;
-  }
-
   #finish(state, error = null) {
     if (this.#isOver) return;
     // The credentials go with the options.
     this.#options = null;
     this.#timer.stop();
     this.#display.close();
-    this.#enter(state, { error });
+    this.#status.enter(state, { error });
     this.#dropLink();
-  }
-
-  #enter(state, patch) {
-    const wasLive = this.#isStreaming;
-    const isLive = state === "streaming";
-    if (wasLive && !isLive) this.emit("live", false);
-    // That event's listeners may have ended the session.
-    if (wasLive && !this.#isStreaming) return;
-    this.#update({ suspendedAt: null, ...patch, state });
-    if (!wasLive && isLive && this.#liveLink) this.emit("live", true);
-  }
-
-  #update(patch) {
-    if (Object.entries(patch).every(([name, value]) => this.snapshot[name] === value)) return;
-    this.snapshot = Object.freeze({ ...this.snapshot, ...patch });
-    this.emit("change", this.snapshot);
   }
 }

@@ -96,8 +96,6 @@ const FAILURES = {
   ],
 };
 
-export const ERROR_CODES = Object.keys(FAILURES);
-
 /** A failure with a message for the user. `details` never holds anything secret. */
 export class LinkError extends Error {
   constructor(code, details = {}) {
