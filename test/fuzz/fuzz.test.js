@@ -6,7 +6,7 @@ import { answer } from "../../tools/practice-mac/wire/macMessages.js";
 import { noticesIn } from "../support/wire.js";
 import { runCase, TARGETS } from "./runCase.js";
 
-const CASES = { signIn: 40, companion: 100, rtp: 4, session: 3 };
+const CASES = { signIn: 40, companion: 100, srtp: 50, session: 20 };
 const USUAL_CASES = 200;
 
 for (const name of Object.keys(TARGETS)) {
@@ -41,4 +41,24 @@ test("a property list cannot have one value copied over and over", async (t) => 
     await assert.rejects(noticesIn(message), { code: "malformed" });
   }
   assert.equal(copies.mock.callCount(), 0);
+});
+
+test("odd markers in a property list are refused, and nothing is logged", async (t) => {
+  const logged = t.mock.method(console, "error", () => {});
+  const dictionary = u8(0xd1, 1, 2);
+  const key = join(u8(0x51), "k");
+  for (const [top, value] of [
+    [dictionary, join(u8(0x30), Buffer.alloc(8))],
+    [dictionary, u8(0x4f, 0x20, 0)],
+    [dictionary, u8(0x5f, 0x20, 0)],
+    [dictionary, u8(0x6f, 0x20, 0)],
+    [u8(0xdf, 0x20, 1, 1, 2), u8(0x09)],
+  ]) {
+    const objects = join("bplist00", top, key, value);
+    const offsets = u8(8, 8 + top.length, 10 + top.length);
+    const trailer = join(Buffer.alloc(6), u8(1, 1), u32(0, 3, 0, 0, 0, objects.length));
+    const message = answer(u8(), join(objects, offsets, trailer));
+    await assert.rejects(noticesIn(message), { code: "malformed" });
+  }
+  assert.equal(logged.mock.callCount(), 0);
 });

@@ -17,18 +17,26 @@ export const TARGETS = { ...signIn, ...messages, ...media, ...companion, ...brid
 // The largest thing that a few bytes may rightly ask for is a clipboard item of 10 MB.
 const MAX_ALLOCATED_BYTES = 48 * 2 ** 20;
 
+const PRINTING = ["log", "warn", "error"];
+const CONSOLE = { ...console };
+
 const bufferBytes = () => getHeapStatistics().external_memory;
 
 /** Gives "accepted" or the reason for the refusal, and throws if the case is a finding. */
 export async function runCase(name, seed) {
   const before = bufferBytes();
+  const printed = [];
+  for (const method of PRINTING) console[method] = (text) => printed.push(text);
   let outcome;
   try {
     outcome = (await TARGETS[name](new Mutator(seed))) ?? "accepted";
   } catch (error) {
     if (![LinkError, MessageError, Refusal].some((kind) => error instanceof kind)) throw error;
     outcome = (error.details?.cause ?? error.code ?? error.message).replace(/ -?\d+$/, "");
+  } finally {
+    for (const method of PRINTING) console[method] = CONSOLE[method];
   }
+  assert.deepEqual(printed, [], "A parser wrote to the log");
   assert.ok(bufferBytes() - before < MAX_ALLOCATED_BYTES, "A large allocation");
   return outcome;
 }

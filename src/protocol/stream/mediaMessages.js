@@ -1,50 +1,16 @@
-import { parse } from "@plist/binary.parse";
-import { ByteReader, fromUtf8 } from "../../utils/bytes.js";
+import { fromUtf8 } from "../../utils/bytes.js";
 import { malformed } from "../../utils/errors.js";
 import { inflater } from "../transport/zlib.js";
 import { BLOB_KEY } from "./offer.js";
+import { parseFlatList } from "./propertyList.js";
 import { decodeFields } from "./protobuf.js";
 
 const Kind = { ports: 1, answer: 2, error: 3 };
 const ANOTHER_VIEWER = { type: 1, code: 1 };
-const MAX_LIST_OBJECTS = 64;
-const FIRST_CONTAINER_MARKER = 0xa0;
-const DICTIONARY_MARKER = 0xd0;
-const LONG_COUNT = 15;
-
-const readNumber = (reader, size) => reader.bytes(size).reduce((sum, byte) => sum * 256 + byte, 0);
-
-/**
- * The library follows references without limit and copies what it finds, so a small list could keep
- * it busy for years or fill memory. Only one short dictionary of plain values is let through.
- */
-function requireFlatList(list) {
-  const from = (offset) => new ByteReader(list, "property list").skip(offset);
-  const trailer = new ByteReader(list.subarray(-32), "property list").skip(6);
-  const [offsetBytes, referenceBytes] = [trailer.u8(), trailer.u8()];
-  const count = trailer.skip(4).u32();
-  const top = trailer.skip(4).u32();
-  const table = from(trailer.skip(4).u32());
-  if (count > MAX_LIST_OBJECTS || top >= count) throw malformed("property list");
-  const offsets = Array.from({ length: count }, () => readNumber(table, offsetBytes));
-
-  const dictionary = from(offsets[top]);
-  let entries = dictionary.u8() - DICTIONARY_MARKER;
-  if (entries < 0 || entries > LONG_COUNT) throw malformed("property list");
-  if (entries === LONG_COUNT) entries = readNumber(dictionary, 2 ** (dictionary.u8() & 15));
-  if (entries > MAX_LIST_OBJECTS) throw malformed("property list");
-  for (let left = 2 * entries; left > 0; left--) {
-    const index = readNumber(dictionary, referenceBytes);
-    if (index >= count || from(offsets[index]).u8() >= FIRST_CONTAINER_MARKER) {
-      throw malformed("property list");
-    }
-  }
-}
 
 function compressedBlob(part) {
   if (fromUtf8(part.subarray(0, 6)) !== "bplist") return part;
-  requireFlatList(part);
-  const blob = parse(Uint8Array.from(part).buffer)[BLOB_KEY];
+  const blob = parseFlatList(part)[BLOB_KEY];
   if (!(blob instanceof ArrayBuffer)) throw malformed("property list");
   return new Uint8Array(blob);
 }
