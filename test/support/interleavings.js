@@ -37,6 +37,7 @@ const plans = fc.record({
     fc.tuple(fc.constantFrom(0, 1, 20, 402, 700, 3100), fc.constantFrom(...Object.keys(ACTIONS))),
     { minLength: 2, maxLength: 10 },
   ),
+  quick: fc.constantFrom(false, ...Array(24).fill(true)),
 });
 
 /** Whether each of two changes on the Mac, a second apart, is shown. */
@@ -75,8 +76,8 @@ async function expectRecovery(rig, steps) {
   assert.deepEqual([remoteWidth, rig.notices], [width * scale, []]);
 }
 
-async function play({ faults, steps }) {
-  const rig = await virtualSession({ faults });
+async function play({ faults, steps, quick }) {
+  const rig = await virtualSession({ faults, quick });
   await rig.reach("streaming");
   for (const [waitMs, action] of steps) {
     await rig.clock.run(waitMs);

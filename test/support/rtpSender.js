@@ -1,4 +1,4 @@
-import { createCipheriv, createHmac } from "node:crypto";
+import nodeCrypto, { createCipheriv } from "node:crypto";
 import * as fields from "../../src/utils/bytes.js";
 
 const FRAGMENT_BYTES = 1200;
@@ -61,15 +61,22 @@ export function unitPayloads(codec, unit, fragmentBytes = FRAGMENT_BYTES) {
 
 /** SRTP the plain way, with a cipher and an HMAC object for each packet. */
 export class RtpSender {
+  #crypto;
   #keys;
   count = 0;
 
-  constructor(master, { ssrc = 0xf07b4767, index = 1000, payloadType = 100 } = {}) {
+  constructor(
+    master,
+    { ssrc = 0xf07b4767, index = 1000, payloadType = 100, crypto = nodeCrypto } = {},
+  ) {
+    this.#crypto = crypto;
     Object.assign(this, { ssrc, index, payloadType });
     this.#keys = [32, 20, 14].map((length, label) => {
       const iv = Buffer.concat([master.subarray(32), u16(0)]);
       iv[7] ^= label;
-      return createCipheriv("aes-256-ctr", master.subarray(0, 32), iv).update(Buffer.alloc(length));
+      return crypto
+        .createCipheriv("aes-256-ctr", master.subarray(0, 32), iv)
+        .update(Buffer.alloc(length));
     });
   }
 
@@ -91,9 +98,9 @@ export class RtpSender {
     const clear = Buffer.concat([payload, Buffer.alloc(padding, padding)]);
     const body = Buffer.concat([
       header,
-      createCipheriv("aes-256-ctr", cipherKey, iv).update(clear),
+      this.#crypto.createCipheriv("aes-256-ctr", cipherKey, iv).update(clear),
     ]);
-    const tag = createHmac("sha1", authKey).update(body).update(rollover).digest();
+    const tag = this.#crypto.createHmac("sha1", authKey).update(body).update(rollover).digest();
     return Buffer.concat([body, tag.subarray(0, 10)]);
   }
 

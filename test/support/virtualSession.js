@@ -10,6 +10,7 @@ import { MemoryNetwork } from "./MemoryNetwork.js";
 
 export const LIMIT = { maxWidth: 4096, maxHeight: 4096 };
 export const LANDSCAPE = { width: 1180, height: 820 };
+const QUICK_SLOTS = 256;
 
 // The real one answers on real time, by when virtual time would have run out.
 const instantCrypto = {
@@ -20,8 +21,12 @@ const instantCrypto = {
 /**
  * The real session, link and port against the practice Mac, in memory and on virtual time.
  * `mac` holds the Mac's options and `start` the session's; `finish` checks that nothing leaked.
+ * SRP and rings of full size cost more than all the rest, so `quick` takes the other form of
+ * sign-in, and rings that are only as large as the clip needs.
  */
-export async function virtualSession({ faults, mac: macOptions, decoders, start, onVideo } = {}) {
+export async function virtualSession(options = {}) {
+  const { mac: macOptions, decoders, start, onVideo, quick = false } = options;
+  const faults = { noSrp: quick, ...options.faults };
   const clock = new FakeClock();
   const network = new MemoryNetwork(clock);
   const { net, dgram } = network;
@@ -44,7 +49,8 @@ export async function virtualSession({ faults, mac: macOptions, decoders, start,
   });
   const resolve = async (host) => (/^[\d.:]+$/.test(host) ? [host] : []);
   const subnets = async () => [{ address: "127.0.0.1", prefixLength: 8 }];
-  const port = { ...nodePort, crypto: instantCrypto, resolve, subnets };
+  const openFlow = (flow) => nodePort.openFlow(quick ? { ...flow, slots: QUICK_SLOTS } : flow);
+  const port = { ...nodePort, crypto: instantCrypto, resolve, subnets, openFlow };
 
   const session = new Session({ createLink: () => new MacLink({ port, clock }), clock });
   const rig = { clock, network, mac, session, sinks, states: [], notices: [], frames: 0 };
@@ -53,7 +59,8 @@ export async function virtualSession({ faults, mac: macOptions, decoders, start,
   session.on("frame", () => rig.frames++);
   const credentials = { username: mac.user, password: mac.password };
   const { host, port: portNumber } = mac;
-  session.start({ host, port: portNumber, credentials, view: LANDSCAPE, ...start });
+  const consent = quick && { hostKey: mac.hostKey, allowPasswordSignIn: true };
+  session.start({ host, port: portNumber, credentials, view: LANDSCAPE, ...consent, ...start });
 
   /** Runs until the session is in one of `states`, and gives the time that it took. */
   rig.reach = async (...states) => {

@@ -4,7 +4,7 @@ import { anyMessage } from "../macSays.js";
 
 /** Any message at any moment of a whole session, inside good records. */
 export async function session(m) {
-  const rig = await virtualSession({ faults: { audioIntervalMs: 250 } });
+  const rig = await virtualSession({ faults: { audioIntervalMs: 250 }, quick: true });
   const { mac, clock } = rig;
   const failures = [];
   rig.session.on("change", ({ error }) => error && failures.push(error));
