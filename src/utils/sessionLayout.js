@@ -6,7 +6,9 @@ export const desktopArea = ({ width, height }, posture) => ({
   height: isFolded(posture) ? posture.hinge.top : height,
 });
 
-const ONE_ROW_WIDTH = 600;
+const ONE_ROW_WIDTH = 520;
+// iPadOS gives the keyboard's whole height, even to a floating window that is shorter than it.
+const LEAST_PICTURE_HEIGHT = 40;
 
 /** On an upright phone the bar takes a second row, so that shortcuts stay one tap away. */
 export const keyboardBarSize = (width) =>
@@ -21,8 +23,10 @@ export const keyboardBarSize = (width) =>
 export function sessionLayout({ window, safeArea, posture, keyboardOpen, keyboardHeight }) {
   const folded = isFolded(posture);
   const showsBar = keyboardOpen || folded;
-  const barBottom = Math.max(keyboardOpen ? keyboardHeight : 0, safeArea.bottom);
-  const floor = barBottom + (showsBar ? keyboardBarSize(window.width).height : 0);
+  const barHeight = showsBar ? keyboardBarSize(window.width).height : 0;
+  const room = window.height - safeArea.top - barHeight - LEAST_PICTURE_HEIGHT;
+  const barBottom = Math.max(keyboardOpen ? Math.min(keyboardHeight, room) : 0, safeArea.bottom);
+  const floor = barBottom + barHeight;
   const area = desktopArea(window, posture);
   return {
     desktopArea: area,

@@ -26,6 +26,11 @@ test("when a hardware keyboard keeps the software one away, the bar clears the h
   assert.equal(layOut({ keyboardOpen: true, keyboardHeight: 0 }).barBottom, safeArea.bottom);
 });
 
+test("a keyboard taller than the window leaves the bar and some of the picture in it", () => {
+  const { insets } = layOut({ keyboardOpen: true, keyboardHeight: window.height + 1 });
+  assert.ok(insets.top + insets.bottom < window.height);
+});
+
 test("half-folded, the picture ends at the hinge and the bar stays below it", () => {
   const folded = layOut({ posture: { halfOpen: true, hinge }, keyboardOpen: false });
   assert.deepEqual(folded.desktopArea, { width: 400, height: 445 });

@@ -16,6 +16,7 @@ export default function Chip({ text, variant = "caption" }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   chip: {
+    flexShrink: 1,
     paddingVertical: 3,
     paddingHorizontal: space.sm,
     borderRadius: radius.round,
