@@ -165,6 +165,14 @@ describe("the device", () => {
     expect(session().clipboardStatus).toBe("off");
   });
 
+  test("input hears of a new scale, even when the pixels stay the same", async () => {
+    await rig.connect();
+    const { remoteWidth: width, remoteHeight: height, connection } = session();
+    const setDesktop = jest.spyOn(connection.input, "setDesktop");
+    rig.link.emit("layout", { width, height, scale: 1, displayId: 1, displays: [] });
+    expect(setDesktop).toHaveBeenCalledWith({ width, height, scale: 1 });
+  });
+
   test("a tap is felt", async () => {
     await rig.connect();
     const { input } = session().connection;

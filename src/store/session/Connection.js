@@ -78,7 +78,7 @@ export class Connection {
       session.on("keyboard", (keyboard) => input.setMacKeyboard(keyboard)),
       session.on("cursor", (shape) => (this.cursorShape = shape)),
       session.on("change", ({ remoteWidth: width, remoteHeight: height, scale }) => {
-        if (width === desktop.width && height === desktop.height) return;
+        if (width === desktop.width && height === desktop.height && scale === desktop.scale) return;
         desktop = { width, height, scale };
         input.setDesktop(desktop);
       }),
