@@ -50,6 +50,7 @@ function Badge({ label, title, open = false, children }) {
         label={label}
         icon="phone"
         iconSize={20}
+        filled
         aria-expanded={expanded}
         onPress={() => setExpanded(!expanded)}
         style={styles.badge}
