@@ -63,6 +63,7 @@ export class Controls {
         if (event.down) scroller.stopGliding();
         return this.#hardware.handleKey(event);
       case "text":
+        this.#hardware.forgetAccent();
         if (!this.#hardware.isEcho(event)) this.#soft.type(event.text);
         return;
       case "softKey":
@@ -134,6 +135,7 @@ export class Controls {
 
   #clicked() {
     if (this.#clicking) return;
+    this.#hardware.forgetAccent();
     this.#sticky.clearLatched();
     this.#shared.keyboard.lift();
   }

@@ -1,6 +1,7 @@
 import { Emitter } from "../utils/Emitter.js";
 import { Controls } from "./Controls.js";
 import { MacKeyboard } from "./keyboard/MacKeyboard.js";
+import { MacLayout } from "./keyboard/MacLayout.js";
 import { NO_MODIFIERS } from "./keyboard/StickyModifiers.js";
 import { DEFAULT_INPUT_SETTINGS } from "./options.js";
 import { Outlet } from "./Outlet.js";
@@ -117,7 +118,7 @@ export class Input extends Device {
   setMacKeyboard({ secureInput, layoutName }) {
     const { keyboard } = this.#shared;
     keyboard.secureInput = secureInput ?? keyboard.secureInput;
-    keyboard.layoutName = layoutName ?? keyboard.layoutName;
+    if (layoutName) keyboard.layout = new MacLayout(layoutName);
   }
 
   /** A second device, such as a phone, with its own fingers and sticky modifiers and no zoom. */

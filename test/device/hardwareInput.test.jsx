@@ -42,7 +42,7 @@ test("the view is told what to claim on this platform", async () => {
   await render(<HardwareInput active onEvent={() => {}} />);
   const claimed = Platform.select({
     ios: { claims: expect.arrayContaining([{ input: "w", flags: 1 << 20 }]) },
-    android: { systemKeyCodes: expect.arrayContaining([24, 25]) },
+    android: { keyRules: expect.arrayContaining([{ to: "app", metaState: 0x10000 }]) },
   });
   expect(viewProps()).toMatchObject({ active: true, softwareKeyboard: false, ...claimed });
 });

@@ -173,3 +173,49 @@ test("a stylus drags, right-clicks with its barrel button, and lets go on a canc
   motion(UP, 30, 40, { ...pen, buttonState: 0x20 });
   assert.equal(mac.take(), "left↕ right↕");
 });
+
+test("the circumflex key keeps its place left of 1, although Android names it otherwise", () => {
+  const { mac, tap } = tablet({ keyboardMode: "mac" });
+  tap(68, 41, { unicode: COMBINING | 0x2c6, baseUnicode: COMBINING | 0x2c6 });
+  assert.equal(mac.take(), "#10↕");
+});
+
+/** A software keyboard that has typed this into a field whose caret began at 1. */
+function typedInto(text) {
+  const rig = tablet();
+  rig.raw("field", { caret: 1 });
+  rig.raw("commit", { text });
+  rig.mac.take();
+  return rig;
+}
+
+test("a correction deletes back to the first difference, and types the rest again", () => {
+  const { mac, raw } = typedInto("a teh ");
+  raw("replace", { start: 3, end: 6, text: "the" });
+  assert.equal(mac.take(), "Delete↕ Delete↕ Delete↕ h↕ e↕ Space↕");
+  raw("replace", { start: 7, end: 7, text: "x" });
+  assert.equal(mac.take(), "x↕");
+});
+
+test("a correction of what is being composed sends only the result", () => {
+  const { mac, raw } = typedInto("a ");
+  raw("compose", { text: "teh" });
+  raw("replace", { start: 3, end: 6, text: "the" });
+  raw("finish");
+  assert.equal(mac.take(), "t↕ h↕ e↕");
+});
+
+test("a correction is dropped once the caret has left its text", () => {
+  const { mac, raw, tap } = typedInto("teh");
+  tap(21, 0);
+  raw("replace", { start: 1, end: 4, text: "the" });
+  assert.equal(mac.take(), "Left↕");
+});
+
+test("an emoji's two units take one Delete, and unknown text one each", () => {
+  const { mac, raw } = typedInto("😀");
+  raw("deleteUnits", { count: 2 });
+  assert.equal(mac.take(), "Delete↕");
+  raw("deleteUnits", { count: 2 });
+  assert.equal(mac.take(), "Delete↕ Delete↕");
+});

@@ -97,7 +97,7 @@ test("shortcuts use the label, a capital only under Shift, and the position for 
   hands.chord("control", 0x06, key("\x03", "с"));
   assert.equal(mac.take(), "Control↓ #8↕ Control↑");
   hands.chord("command shift", "[", { text: "{" });
-  assert.equal(mac.take(), "Command↓ Shift↓ #33↕ Shift↑ Command↑");
+  assert.equal(mac.take(), "Command↓ Shift↓ {↕ Shift↑ Command↑");
 });
 
 for (const [how, dead, next, expected] of [
@@ -118,7 +118,7 @@ for (const [how, dead, next, expected] of [
   });
 }
 
-test("a waiting accent is typed by Space or an arrow, and dropped by Delete or lost focus", () => {
+test("a waiting accent is typed by Space or an arrow, and dropped by Delete, a click or lost focus", () => {
   const { hands, mac } = inputRig();
   const dead = () => hands.tap(0x35, key("^"));
   dead().tap("space");
@@ -127,6 +127,8 @@ test("a waiting accent is typed by Space or an arrow, and dropped by Delete or l
   dead().tap("delete").tap("e");
   dead().send({ type: "focus", focused: false }).tap("e");
   assert.equal(mac.take(), "e↕ e↕");
+  dead().click(10, 10).tap("e");
+  assert.equal(mac.take(), "left↕ e↕");
 });
 
 test("accents that are plain characters on their keyboards are typed at once", () => {
@@ -173,4 +175,35 @@ test("a key reported as text too is typed once, in either order, but fast double
   assert.equal(mac.take(), "l↕ l↕ s↕ Return↕");
   hands.tap("a").text("a");
   assert.equal(mac.take(), "a↕ a↕");
+});
+
+test("shortcut letters are found on layouts of which nothing else is known", () => {
+  const { hands, input, mac } = inputRig({ platform: "android" });
+  for (const [name, keyCode] of [
+    ["SwissFrench", 16],
+    ["Belgian", 13],
+    ["Czech-QWERTY", 6],
+    ["Dvorak", 44],
+    ["Unheard-of", 6],
+  ]) {
+    input.setMacKeyboard({ layoutName: `com.apple.keylayout.${name}` });
+    hands.chord("option", "z");
+    assert.equal(mac.take(), `Option↓ #${keyCode}↕ Option↑`, name);
+  }
+});
+
+test("a Mac set to another script has no Latin keysyms, so its shortcuts go by position", () => {
+  const { hands, input, mac } = inputRig();
+  input.setMacKeyboard({ layoutName: "com.apple.keylayout.RussianWin" });
+  hands.chord("command", "c").chord("command", 0x14, key("a"));
+  assert.equal(mac.take(), "Command↓ #8↕ Command↑ Command↓ #0↕ Command↑");
+});
+
+test("a password field never gets another character for one that the Mac's layout lacks", () => {
+  const { hands, input, mac } = inputRig({ platform: "android" });
+  input.setMacKeyboard({ secureInput: true, layoutName: "com.apple.keylayout.ABC" });
+  hands.tap(0x33, key("ł"));
+  input.setMacKeyboard({ layoutName: "com.apple.keylayout.Swedish" });
+  hands.chord("rightOption", 0x08, key("€", "e", { altGraph: true }));
+  assert.equal(mac.take(), "ł↕ RightOption↕ €↕");
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
-import { claimedChords } from "../../src/input/claims.js";
+import { IOS_CLAIMS } from "../../src/input/claims.js";
 import { DEFAULT_MODIFIER_MAP, PC_KEYBOARD_MAP } from "../../src/input/options.js";
 import { listStandIns } from "../../src/input/standIns.js";
 import { inputRig } from "../support/inputRig.js";
@@ -81,7 +81,7 @@ test("Command-period follows the label: Shift is needed on a French keyboard and
   hands.chord("command shift", 0x36, { text: ".", baseText: ";" });
   assert.equal(mac.take(), "Command↓ Shift↕ Command↑ Escape↕");
   hands.chord("command shift", ".", { text: ">" });
-  assert.equal(mac.take(), "Command↓ Shift↓ #47↕ Shift↑ Command↑");
+  assert.equal(mac.take(), "Command↓ Shift↓ >↕ Shift↑ Command↑");
 });
 
 test("the PC swap exchanges Alt and Windows, and leaves AltGr its characters", () => {
@@ -126,7 +126,7 @@ test("the help lists the chosen stand-in, and always a way to the toolbar", () =
 });
 
 test("iOS claims Command-W, Tab, the arrows and Escape, each chord once", () => {
-  const claims = claimedChords("ios").map(({ input, flags }) => `${input} ${flags.toString(16)}`);
+  const claims = IOS_CLAIMS.claims.map(({ input, flags }) => `${input} ${flags.toString(16)}`);
   for (const chord of ["w 100000", ". 100000", "\t 0", "\t c0000", "UIKeyInputEscape 0"]) {
     assert.ok(claims.includes(chord), chord);
   }

@@ -120,3 +120,13 @@ test("a cancelled pointer lets go where it was", () => {
   source.pointer(dom({ type: "pointercancel", clientX: 0, clientY: 0, buttons: 0 }), origin);
   assert.deepEqual(mac.pointers.at(-1), { x: 30, y: 40, buttons: 0, clicks: 1 });
 });
+
+test("punctuation in a shortcut is the keyboard's own, and not that of the US key in its place", () => {
+  const { mac, input, source, tap } = browser();
+  input.setMacKeyboard({ layoutName: "com.apple.keylayout.German" });
+  tap("Minus", "?", { metaKey: true, shiftKey: true });
+  assert.equal(mac.take(), "Shift↓ Command↓ ?↕");
+  source.setLabels(new Map([["Slash", "-"]]));
+  tap("Slash", "-", { ctrlKey: true, altKey: true });
+  assert.equal(mac.take(), "Command↑ Shift↑ Command↓ -↕");
+});

@@ -7,9 +7,12 @@ import { MODULES, find } from "./sources.js";
 
 /** Members and events that only one platform has, by module. */
 const ONE_PLATFORM = {
-  "mac-stream": ["interrupted"],
-  "hardware-input": ["claims", "systemKeyCodes"],
+  "mac-stream": ["interrupted", "refused", "restart"],
+  "hardware-input": ["claims", "inputMethodLanguages", "shortcutFlags", "keyRules"],
 };
+
+/** Files that hold a view's props as data. */
+const PROPS_FROM = { "hardware-input": ["src/input/claims.js"] };
 
 const FROM_EXPO = ["addListener", "removeListener", "removeAllListeners", "release"];
 
@@ -23,7 +26,7 @@ function callers(folder, moduleName) {
   const direct = app.filter((file) => loads.test(read(file)));
   const services = direct.map(path.dirname).filter((dir) => dir.includes("/services/"));
   return [
-    ...find(`modules/${folder}/*.js`),
+    ...find(`modules/${folder}/*.js`, ...(PROPS_FROM[folder] ?? [])),
     ...app.filter((file) => direct.includes(file) || services.includes(path.dirname(file))),
   ];
 }

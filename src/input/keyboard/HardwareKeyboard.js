@@ -1,47 +1,33 @@
 import { Timer } from "../../utils/clock.js";
-import { standInShortcut, standsInForCommand, TOOLBAR_CHORD } from "../standIns.js";
+import { AppChords } from "./AppChords.js";
 import { EchoFilter } from "./EchoFilter.js";
 import { HeldModifiers } from "./HeldModifiers.js";
-import { hasRole, KEYS, namedKey, onlyRole } from "./keyTable.js";
+import { namedKey, onlyRole } from "./keyTable.js";
 import { KeyTranslator } from "./KeyTranslator.js";
-import { tapShortcut } from "./SoftKeyboard.js";
-import { isLatin, keyboardTypeOf } from "./strokes.js";
+import { keyboardTypeOf } from "./strokes.js";
 
 const REPEAT_DELAY_MS = 500;
 const REPEAT_INTERVAL_MS = 50;
-const SAME_ESCAPE_MS = 100;
 
-/** How stand-ins know a key: by name, by its digit, or by its Latin label. */
-function chordKeyOf({ usage, baseText = "" }) {
-  const key = KEYS.get(usage);
-  if (key?.name) return key.name;
-  return /\d/.test(key?.char) || !isLatin(baseText) ? key?.char : baseText.toLowerCase();
-}
-
-/** French keyboards need Shift for their period; elsewhere Command-Shift-period is its own chord. */
-const isPeriod = ({ text, baseText }, shift) =>
-  shift ? text === "." && baseText !== "." : baseText === ".";
-
-/** One hardware keyboard: its presses and releases, repeat, and the chords that the app takes. */
+/** One hardware keyboard: its presses, releases and repeats. */
 export class HardwareKeyboard {
   #platform;
   #settings;
   #keyboard;
-  #onToolbar;
   #held;
+  #chords;
   #translator;
   #echoes = new EchoFilter();
   #pressed = new Map();
   #repeating = null;
   #repeatTimer;
-  #lastEscape = null;
 
   constructor({ platform, settings, keyboard, clock, onToolbar }) {
     this.#platform = platform;
     this.#settings = settings;
     this.#keyboard = keyboard;
-    this.#onToolbar = onToolbar;
     this.#held = new HeldModifiers(settings);
+    this.#chords = new AppChords({ platform, settings, keyboard, held: this.#held, onToolbar });
     this.#translator = new KeyTranslator({ settings, held: this.#held, keyboard });
     this.#repeatTimer = new Timer(clock);
   }
@@ -82,13 +68,16 @@ export class HardwareKeyboard {
     this.#stopRepeating();
     this.#keyboard.type = keyboardTypeOf(event) ?? this.#keyboard.type;
     if (role) this.#press(id, event, this.#escape());
-    else if (!this.#takeChord(event)) this.#press(id, event, this.#translate(event));
+    else if (!this.#chords.take(event)) this.#press(id, event, this.#translate(event));
   }
 
   /** Whether this text only repeats what a hardware key has sent. */
   isEcho({ text, t }) {
-    this.#translator.forgetAccent();
     return this.#echoes.textIsEcho(text, t) || this.#repeating?.text === text;
+  }
+
+  forgetAccent() {
+    this.#translator.forgetAccent();
   }
 
   releaseAll() {
@@ -98,55 +87,14 @@ export class HardwareKeyboard {
     this.#keyboard.lift();
   }
 
-  /** Handles Control-Option chords. Returns true if nothing is left to send for the key. */
-  #takeChord(event) {
-    const held = this.#held;
-    if (!held.has("control") || !held.has("option") || held.has("command")) return false;
-    if (event.altGraph) return false;
-    const key = chordKeyOf(event);
-    if (key === TOOLBAR_CHORD.key && TOOLBAR_CHORD.modifiers.every((name) => held.has(name))) {
-      this.#onToolbar();
-      return true;
-    }
-
-    const { standInModifier } = this.#settings;
-    if (standInModifier === "off" || held.standingIn) return false;
-    const shortcut = !held.has("shift") && standInShortcut(key);
-    if (shortcut) {
-      tapShortcut(this.#keyboard, shortcut, onlyRole(this.modifiers, "capsLock"));
-      this.#keyboard.lift();
-      return true;
-    }
-    const standsIn = standsInForCommand(this.#platform, key, held.has("shift"));
-    if (standInModifier === "controlOption" && standsIn) held.standIn();
-    return false;
-  }
-
   #translate(event) {
     const { standInModifier, keyboardMode } = this.#settings;
     const altGraph = event.altGraph && standInModifier !== "rightOption" && keyboardMode !== "mac";
     const modifiers = this.#held.onMac({ altGraph });
-    return (
-      this.#cancelChord(event, modifiers) ??
-      this.#translator.translate({ ...event, altGraph }, modifiers)
-    );
-  }
-
-  /** Command-period is Escape. iPadOS reports it as itself, as Escape, as Command-Escape or twice. */
-  #cancelChord(event, modifiers) {
-    const commandAlone =
-      this.#held.has("command") &&
-      hasRole(modifiers, "command") &&
-      !hasRole(modifiers, "control") &&
-      !hasRole(modifiers, "option");
-    const isEscape = chordKeyOf(event) === "escape";
-    if (!isEscape && !(commandAlone && isPeriod(event, hasRole(modifiers, "shift")))) return null;
-
-    const last = this.#lastEscape;
-    this.#lastEscape = { t: event.t, isEscape };
-    if (last?.isEscape === !isEscape && event.t - last.t < SAME_ESCAPE_MS) return { steps: [] };
-    if (isEscape && !(commandAlone && this.#platform === "ios")) return null;
-    return this.#escape(onlyRole(modifiers, "capsLock"), event.text);
+    const cancel = this.#chords.readCancel(event, modifiers);
+    if (cancel === "echo") return { steps: [] };
+    if (cancel === "escape") return this.#escape(onlyRole(modifiers, "capsLock"), event.text);
+    return this.#translator.translate({ ...event, altGraph }, modifiers);
   }
 
   #escape(modifiers = this.modifiers, text = undefined) {

@@ -1,11 +1,17 @@
+import { chordStroke } from "./chordStroke.js";
 import { compose, deadKeyOf } from "./deadKeys.js";
-import { hasRole, KEYS, withoutRole } from "./keyTable.js";
-import { chordStroke, isAscii, keysymOf, positionOf, textStroke } from "./strokes.js";
+import { hasRole, KEYS, TEXT_OF_KEY, withoutRole } from "./keyTable.js";
+import { isLatin, keysymOf, positionOf } from "./strokes.js";
 
-const TEXT_OF_KEY = { return: "\n", keypadEnter: "\n", tab: "\t", delete: "\b", space: " " };
 const CANCELS_ACCENT = ["delete", "escape"];
 
 const NOTHING = { steps: [] };
+
+/** The key's upper symbol, when the event shows it. */
+function shiftedOf({ text, baseText, mods = [] }) {
+  const byShiftAlone = mods.includes("shift") && !mods.includes("option");
+  return byShiftAlone && isLatin(text) && text !== baseText ? text : undefined;
+}
 
 /**
  * Decides what a hardware key sends. The answer is `{ steps, text }`: strokes with their modifiers,
@@ -44,11 +50,13 @@ export class KeyTranslator {
 
     const dead = deadKeyOf(event);
     if (this.#isShortcut(event, modifiers, dead)) {
-      const stroke = chordStroke(
-        { label: label ?? event.text, position },
-        modifiers,
-        this.#mac.layoutName,
-      );
+      const shifted = dead ? undefined : shiftedOf(event);
+      const printed = {
+        label: event.baseText || shifted || label || event.text,
+        shifted,
+        position,
+      };
+      const stroke = chordStroke(printed, modifiers, this.#mac.layout);
       return { steps: [{ stroke, modifiers }] };
     }
     if (dead) {
@@ -58,7 +66,7 @@ export class KeyTranslator {
     if (event.text === undefined) return { steps: [inPlace] };
 
     const text = this.#withRightCase(event.text);
-    if (!accent) return this.#typed(text, modifiers, [inPlace]);
+    if (!accent) return this.#typed(text, modifiers, event.altGraph ? [] : [inPlace]);
     return this.#accented(accent, text, inPlace);
   }
 
@@ -72,11 +80,12 @@ export class KeyTranslator {
     return { steps: [...alone.steps, step], text };
   }
 
-  #isShortcut({ text, baseText, altGraph }, modifiers, dead) {
+  #isShortcut({ text, baseText, altGraph, mods = [] }, modifiers, dead) {
     if (hasRole(modifiers, "command") || hasRole(modifiers, "control")) return true;
     if (!hasRole(modifiers, "option") || altGraph) return false;
     // Option is a shortcut modifier unless it chose the character.
-    const choseCharacter = dead || (text && text.toLowerCase() !== baseText?.toLowerCase());
+    const cased = mods.includes("shift") || mods.includes("capsLock");
+    const choseCharacter = dead || (text && (cased ? text.toLowerCase() : text) !== baseText);
     return !(this.#held.has("option") && choseCharacter);
   }
 
@@ -95,13 +104,16 @@ export class KeyTranslator {
 
   /** `presses` would make the same text by position, if both layouts are the same. */
   #typed(text, modifiers, presses) {
-    // A password field takes only ASCII by keysym.
-    const placed = presses.every(({ stroke }) => stroke.keyCode !== undefined);
-    if (this.#mac.secureInput && !isAscii(text) && placed) return { steps: presses, text };
-    const rest = withoutRole(modifiers, "option");
-    return {
-      steps: [...text].map((char) => ({ stroke: textStroke(char), modifiers: rest })),
-      text,
-    };
+    const placed =
+      presses.length > 0 && presses.every(({ stroke }) => stroke.keyCode !== undefined);
+    if (placed && this.#goesByPosition(text)) return { steps: presses, text };
+    return { steps: this.#mac.stepsFor(text, withoutRole(modifiers, "option")), text };
+  }
+
+  /** A Mac puts a password field into a Latin layout, where keys of other scripts type Latin. */
+  #goesByPosition(text) {
+    const { layout } = this.#mac;
+    if (!this.#mac.needsKeys(text) || layout.spell(text)) return false;
+    return !layout.isWhollyKnown || !isLatin(text[0]);
   }
 }

@@ -1,5 +1,6 @@
 import { hasRole, usKey } from "./keyTable.js";
-import { isLetter, strokeId } from "./strokes.js";
+import { MacLayout } from "./MacLayout.js";
+import { isAscii, isLetter, strokeId, textStroke } from "./strokes.js";
 
 function isPaste({ keysym, keyCode }, modifiers) {
   if (!hasRole(modifiers, "command")) return false;
@@ -14,7 +15,7 @@ function isPaste({ keysym, keyCode }, modifiers) {
 export class MacKeyboard {
   type = "ansi";
   secureInput = false;
-  layoutName = "";
+  layout = new MacLayout();
 
   #outlet;
   #beforePaste;
@@ -35,6 +36,22 @@ export class MacKeyboard {
 
   get resting() {
     return [...this.#holders].flatMap((held) => held());
+  }
+
+  /** A password field takes only ASCII by keysym, so other text needs the Mac's own keys. */
+  needsKeys(text) {
+    return this.secureInput && !isAscii(text);
+  }
+
+  /** The presses that type this text, as `{ stroke, modifiers }`. */
+  stepsFor(text, modifiers) {
+    return [...text].flatMap(
+      (char) =>
+        (this.needsKeys(char) && this.layout.spell(char)) || {
+          stroke: textStroke(char),
+          modifiers,
+        },
+    );
   }
 
   /** Brings the Mac's modifiers in line with the holders. */

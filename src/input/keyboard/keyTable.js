@@ -90,14 +90,23 @@ const byName = new Map(all.filter((key) => key.name).map((key) => [key.name, key
 
 export const namedKey = (name) => byName.get(name);
 
+/** The named keys that a text system reports as a character. */
+export const TEXT_OF_KEY = { return: "\n", keypadEnter: "\n", tab: "\t", delete: "\b", space: " " };
+
 /** The key with this label on a US keyboard. */
 export const usKey = (char) => all.find((key) => key.char === char);
 
+export const usLabelAt = (keyCode) => all.find((key) => key.keyCode === keyCode)?.char;
+
+/** The key code of the key left of 1 on an ISO keyboard. */
+export const ISO_SECTION = 10;
 export const CAPS_LOCK = 0x39;
 export const LEFT_USAGE = { control: 0xe0, shift: 0xe1, option: 0xe2, command: 0xe3 };
 export const RIGHT_USAGE = { control: 0xe4, shift: 0xe5, option: 0xe6, command: 0xe7 };
 
 export const leftModifier = (role) => KEYS.get(LEFT_USAGE[role]);
 export const hasRole = (modifiers, role) => modifiers.some((key) => key.role === role);
+export const hasShortcutRole = (modifiers) =>
+  ["command", "control", "option"].some((role) => hasRole(modifiers, role));
 export const withoutRole = (modifiers, role) => modifiers.filter((key) => key.role !== role);
 export const onlyRole = (modifiers, role) => modifiers.filter((key) => key.role === role);

@@ -1,20 +1,12 @@
 // A stroke is one key as the Mac is told of it: `{ keysym, keyCode }`. Without a key code the Mac
 // finds the character in its own layout. With one it presses that position.
 
-import { hasRole, KEYS, usKey } from "./keyTable.js";
+import { ISO_SECTION, KEYS } from "./keyTable.js";
 
-const ISO_SECTION = 10;
 const ISO_CORNER_USAGES = [0x35, 0x64];
 const ISO_SECTION_LABELS = ["", "§", "^", "@", "²", "º", "½"];
 const ISO_ONLY_USAGES = [0x32, 0x64];
 const JIS_ONLY_USAGES = [0x87, 0x88, 0x89, 0x8a, 0x8b, 0x90, 0x91];
-
-/** Where the letters are on the Mac's layout, as the US labels of the keys that differ. */
-const LETTER_ARRANGEMENTS = [
-  [/qwertz|german|swiss|austrian/i, { y: "z", z: "y" }],
-  [/azerty|belgian|(^|\.)french/i, { a: "q", q: "a", w: "z", z: "w", m: ";" }],
-  [/(^|\.)(us|u\.s\.|abc|british)/i, {}],
-];
 
 export const isLetter = (char) => /^[a-z]$/.test(char);
 export const isAscii = (text) => /^[ -~]*$/.test(text);
@@ -41,26 +33,4 @@ export function keyboardTypeOf(event) {
   if (JIS_ONLY_USAGES.includes(event.usage)) return "jis";
   if (ISO_ONLY_USAGES.includes(event.usage) || positionOf(event) === ISO_SECTION) return "iso";
   return undefined;
-}
-
-function letterPosition(letter, layoutName) {
-  const moved = LETTER_ARRANGEMENTS.find(([pattern]) => pattern.test(layoutName))?.[1];
-  return moved && usKey(moved[letter] ?? letter)?.keyCode;
-}
-
-/**
- * A printing key pressed as part of a shortcut. `label` is its character without modifiers, and
- * `position` its key code when it is a hardware key.
- */
-export function chordStroke({ label, position }, modifiers, layoutName) {
-  const char = label.toLowerCase();
-  const shift = hasRole(modifiers, "shift");
-  const keysym = keysymOf(shift && isLetter(char) ? char.toUpperCase() : char);
-  // Given a keysym alone, the Mac drops these modifiers to arrive at that character.
-  const wouldLoseModifier =
-    (hasRole(modifiers, "option") && !hasRole(modifiers, "command")) || (shift && !isLetter(char));
-  if (isLatin(char) && !wouldLoseModifier) return { keysym };
-
-  const onMac = isLetter(char) ? letterPosition(char, layoutName) : undefined;
-  return { keysym, keyCode: onMac ?? position ?? usKey(char)?.keyCode };
 }

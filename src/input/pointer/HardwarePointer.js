@@ -1,4 +1,4 @@
-import { LEFT, MIDDLE, RIGHT } from "./MacPointer.js";
+import { BUTTONS } from "./MacPointer.js";
 
 /** A mouse, trackpad or pen, which points at an absolute place in the view. */
 export class HardwarePointer {
@@ -25,10 +25,8 @@ export class HardwarePointer {
     this.#reported = buttons;
     if (pressed) this.#onPress();
     else this.#pointer.follow();
-    for (const button of [LEFT, RIGHT, MIDDLE])
-      if (!(buttons & button)) this.#buttons.release(button);
-    for (const button of [LEFT, RIGHT, MIDDLE])
-      if (pressed & button) this.#buttons.press(button, t);
+    for (const button of BUTTONS) if (!(buttons & button)) this.#buttons.release(button);
+    for (const button of BUTTONS) if (pressed & button) this.#buttons.press(button, t);
   }
 
   /** The device is out of the app's sight, so its releases will not be reported. */

@@ -1,13 +1,15 @@
 export const LEFT = 1;
 export const RIGHT = 2;
 export const MIDDLE = 4;
+export const BUTTONS = [LEFT, RIGHT, MIDDLE];
+export const ANY_BUTTON = LEFT | RIGHT | MIDDLE;
 
 /** The one pointer that the Mac sees, shared by the trackpad, the touch screen and the phone. */
 export class MacPointer {
   #outlet;
   #picture;
   #keyboard;
-  #holders = new Map([LEFT, RIGHT, MIDDLE].map((button) => [button, new Set()]));
+  #holders = new Map(BUTTONS.map((button) => [button, new Set()]));
   #buttons = 0;
   #sent = null;
 

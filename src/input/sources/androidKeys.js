@@ -1,3 +1,4 @@
+import { ANDROID_BACK } from "../claims.js";
 import { range, usageRun } from "./common.js";
 
 /** Linux scan codes, which are positions, to USB HID usages. */
@@ -17,15 +18,13 @@ export const USAGE_OF_SCAN_CODE = new Map([
   ...usageRun(0xe0, [29, 42, 56, 125, 97, 54, 100, 126]),
 ]);
 
-export const KEYCODE_BACK = 4;
-
 /**
  * KeyEvent key codes of keys that do not print. These come before the scan code, since they follow
  * the user's remapping in Android's settings, and software keyboards send no scan code.
  */
 export const USAGE_OF_KEY_CODE = new Map([
   // Many tablet keyboards have Back where Escape would be.
-  [KEYCODE_BACK, 0x29],
+  [ANDROID_BACK, 0x29],
   ...usageRun(0x28, [66, 111, 67, 61, 62]),
   [115, 0x39],
   ...usageRun(0x3a, range(131, 12)),

@@ -17,8 +17,8 @@ export function createCommonSource(emit) {
   }
 
   return {
-    get composing() {
-      return marked !== "";
+    get marked() {
+      return marked;
     },
 
     feed(raw) {

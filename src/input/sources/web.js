@@ -1,6 +1,6 @@
 import { Timer } from "../../utils/clock.js";
 import { KEYS } from "../keyboard/keyTable.js";
-import { LEFT, MIDDLE, RIGHT } from "../pointer/MacPointer.js";
+import { ANY_BUTTON } from "../pointer/MacPointer.js";
 import { createCommonSource, wheelNotches } from "./common.js";
 import { USAGE_OF_CODE } from "./webKeys.js";
 
@@ -29,13 +29,17 @@ function modsOf(event) {
   return Object.keys(held).filter((name) => held[name]);
 }
 
-/** A browser names only the finished character, but a letter's legacy key code follows the layout. */
-function baseTextOf(event, text, usage) {
+/**
+ * A browser names only the finished character. But a letter's legacy key code follows the layout,
+ * and some browsers give the `label` of every key.
+ */
+function baseTextOf(event, text, label, usLabel) {
   const lower = text?.toLowerCase();
-  const altered = event.altKey || isAltGraph(event) || (event.shiftKey && lower === text);
-  if (text && !altered) return lower;
+  const alt = event.altKey || isAltGraph(event);
+  if (text && !alt && !(event.shiftKey && lower === text)) return lower;
   const isLetterCode = event.keyCode >= 65 && event.keyCode <= 90;
-  return isLetterCode ? String.fromCharCode(event.keyCode).toLowerCase() : KEYS.get(usage)?.char;
+  if (isLetterCode) return String.fromCharCode(event.keyCode).toLowerCase();
+  return label ?? (text && !alt ? undefined : usLabel);
 }
 
 /** How many notches a wheel turned, or 0 for a trackpad, whose pixels are used as they are. */
@@ -52,6 +56,7 @@ export function createWebSource(emit, clock) {
   const common = createCommonSource(emit);
   const pinchTimer = new Timer(clock);
   let controlKeyDown = false;
+  let labels = new Map();
 
   function pinch({ timeStamp: t, deltaY }) {
     const change = Math.expm1(-deltaY / PIXELS_PER_PINCH);
@@ -62,6 +67,11 @@ export function createWebSource(emit, clock) {
   }
 
   return {
+    /** The keyboard's layout, as a map from `code` to label. */
+    setLabels(map) {
+      labels = map;
+    },
+
     /** While `asSoftware`, plain typing is left to `input`, as a software keyboard's would be. */
     key(event, asSoftware) {
       const down = event.type === "keydown";
@@ -81,7 +91,10 @@ export function createWebSource(emit, clock) {
         down,
         usage,
         text: dead ? "" : text,
-        baseText: dead && !event.altKey ? "" : baseTextOf(event, text, usage),
+        baseText:
+          dead && !event.altKey
+            ? ""
+            : baseTextOf(event, text, labels.get(event.code), KEYS.get(usage)?.char),
         mods: modsOf(event),
         repeat: event.repeat,
         dead,
@@ -110,7 +123,7 @@ export function createWebSource(emit, clock) {
         type: "pointer",
         // A cancel is reported at the page's corner, where the pointer never was.
         ...(!cancelled && { x: event.clientX - origin.left, y: event.clientY - origin.top }),
-        buttons: cancelled ? 0 : event.buttons & (LEFT | RIGHT | MIDDLE),
+        buttons: cancelled ? 0 : event.buttons & ANY_BUTTON,
         mods: modsOf(event),
       });
     },

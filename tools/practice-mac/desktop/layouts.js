@@ -18,8 +18,8 @@ const US = {
 const BRITISH = {
   ...US,
   shift: US.shift.with(0, "±!@£$%^&*()_+"),
-  option: US.option.with(0, "§¡€#¢∞§¶•ªº–≠"),
-  shiftOption: US.shiftOption.with(0, "±⁄™‹›ﬁﬂ‡°·‚—±"),
+  option: ["§¡€#¢∞§¶•ªº–≠", "œ∑´®†¥¨^øπ“‘", "åß∂ƒ©˙∆˚¬…æ«", "`Ω≈ç√∫~µ≤≥÷"],
+  shiftOption: ["±⁄™‹›ﬁﬂ‡°·‚—±", "Œ„‰ÂÊÁËÈØ∏”’", "ÅÍÎÏÌÓÔ ÒÚÆ»", "ŸÛÙÇ◊ıˆ˜¯˘¿"],
 };
 
 const GERMAN = {

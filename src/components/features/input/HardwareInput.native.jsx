@@ -2,17 +2,13 @@ import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import RawInput, { HardwareInputView } from "@/modules/hardware-input";
-import {
-  ANDROID_SYSTEM_KEY_CODES,
-  claimedChords,
-  INPUT_METHOD_LANGUAGES,
-} from "@/src/input/claims";
+import { ANDROID_CLAIMS, IOS_CLAIMS } from "@/src/input/claims";
 import { createAndroidSource } from "@/src/input/sources/android";
 import { createIosSource } from "@/src/input/sources/ios";
 
 const { createSource, ...PLATFORM_PROPS } = Platform.select({
-  ios: { createSource: createIosSource, claims: claimedChords("ios") },
-  android: { createSource: createAndroidSource, systemKeyCodes: ANDROID_SYSTEM_KEY_CODES },
+  ios: { createSource: createIosSource, ...IOS_CLAIMS },
+  android: { createSource: createAndroidSource, ...ANDROID_CLAIMS },
 });
 
 let lastChannel = 0;
@@ -54,7 +50,6 @@ export default function HardwareInput({
       channel={channel}
       active={Boolean(active)}
       softwareKeyboard={Boolean(softwareKeyboard)}
-      inputMethodLanguages={INPUT_METHOD_LANGUAGES}
       style={style}
     >
       {/* Android's gesture root sees every event before the views inside it, and takes a touchpad

@@ -31,6 +31,10 @@ function listenToKeyboard(source, field, on) {
   };
   // A browser cannot tell its keyboards apart, so while the software one is up, all typing is its.
   const key = (event) => source.key(event, field.inputMode === "text");
+  // Only Chromium has the map, and no event tells of a change. A frame may be refused it.
+  const readLabels = () => navigator.keyboard?.getLayoutMap().then(source.setLabels, () => {});
+  readLabels();
+  on(window, ["focus"], readLabels);
   on(field, ["keydown", "keyup"], consumeIf(key));
   on(field, ["beforeinput"], consumeIf(source.input));
   on(field, ["compositionupdate", "compositionend"], source.composition);
