@@ -24,7 +24,8 @@ export function sinksOn(nodePort, gather) {
   class VideoSink extends SharedObject {
     constructor(config, parameterSets) {
       super();
-      this.inner = nodePort.openVideo({ ...config, parameterSets });
+      const fullRange = config.settings["color-range"] === 1;
+      this.inner = nodePort.openVideo({ ...config, fullRange, parameterSets });
       this.inner.on("decoded", ({ time }) => this.raise("decoded", time));
       this.inner.on("error", ({ message }) => this.raise("error", message));
     }

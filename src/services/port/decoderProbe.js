@@ -1,6 +1,6 @@
 import { fromHex } from "../../utils/bytes.js";
 import { PROBE_SAMPLES } from "./probeSamples.js";
-import { videoConfig } from "./sinks.js";
+import { videoConfig } from "./videoConfig.js";
 
 /** A decoder that opens may still fail, so it first has to turn a key frame into a picture. */
 async function probe(native, { codec, trial, sizes }) {

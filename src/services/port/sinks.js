@@ -1,17 +1,18 @@
 import { NativeHandle } from "./NativeHandle.js";
-
-/** The fields of a format that a native decoder cannot read from the parameter sets. */
-export function videoConfig({ codec, width, height, fullRange = true, matrix = 1 }) {
-  return { codec, width, height, fullRange, matrix };
-}
+import { LOW_LATENCY_ATTEMPTS, videoConfig } from "./videoConfig.js";
 
 export class DeviceVideo extends NativeHandle {
   constructor({ VideoSink }, format) {
-    const native = new VideoSink(videoConfig(format), format.parameterSets);
+    const configs = LOW_LATENCY_ATTEMPTS.map((keys) => videoConfig(format, keys));
+    const native = new VideoSink(configs.shift(), format.parameterSets);
     super(native);
     this.track(
       native.addListener("decoded", (time) => this.emit("decoded", { time })),
       native.addListener("error", (message) => this.emit("error", { message })),
+      native.addListener("refused", (message) => {
+        if (configs.length > 0) native.restart(configs.shift());
+        else this.emit("error", { message });
+      }),
     );
   }
 
