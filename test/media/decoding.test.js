@@ -1,13 +1,16 @@
 import assert from "node:assert/strict";
+import { availableParallelism } from "node:os";
 import test from "node:test";
 import { CODECS } from "../../src/protocol/media/codecs.js";
 import { AUDIO_FORMAT } from "../../src/protocol/media/AudioOutput.js";
 import { describeFormat } from "../../src/protocol/media/videoFormat.js";
 import { createNodePort } from "../../tools/node-port/index.js";
+import { openSound } from "../../tools/practice-mac/media/clipSource.js";
 import { encodeClip } from "../support/encodeClip.js";
 import { MediaRig } from "../support/mediaRig.js";
 import { PARAMETER_SETS, sliceUnit } from "../support/rtpSender.js";
 import { fromHex, vectorTest } from "../support/vectors.js";
+import { waitFor } from "../support/waitFor.js";
 
 const GREYS = [0, 16, 235, 243, 255];
 const next = (emitter, event) => new Promise((resolve) => emitter.once(event, resolve));
@@ -48,6 +51,24 @@ test("the software decoder reports garbage as an error, and bounds its backlog",
   sink.close();
 });
 
+test("a decoder that fell behind takes more threads at the next key frame, and loses nothing", async () => {
+  const [units] = await encodeClip({ codec: "hevc", width: 64, height: 64, luma: () => 99 });
+  const sink = createNodePort().openVideo(describeFormat(CODECS.hevc, units.slice(0, 3)));
+  const flow = flowOf(units.at(-1), units.at(-1).length);
+  const decoded = [];
+  sink.on("decoded", ({ time }) => decoded.push(time));
+  let taken = 0;
+  while (sink.submit(flow, 0, 1, taken, true)) taken++;
+  assert.equal(sink.threads, 1);
+  await next(sink, "decoded");
+  await waitFor(() => sink.submit(flow, 0, 1, taken, true));
+  await waitFor(() => decoded.length > taken);
+  assert.equal(sink.threads, Math.min(4, availableParallelism()));
+  assert.deepEqual(decoded, [...Array(taken + 1).keys()]);
+  assert.equal(sink.lastPicture.toBytes()[0], 99);
+  sink.close();
+});
+
 test("the last picture can be read after closing, even in mid-decode", async () => {
   const [units] = await encodeClip({ codec: "hevc", width: 64, height: 64, luma: () => 99 });
   const sink = createNodePort().openVideo(describeFormat(CODECS.hevc, units.slice(0, 3)));
@@ -57,6 +78,22 @@ test("the last picture can be read after closing, even in mid-decode", async () 
   assert.deepEqual(await next(sink, "decoded"), { time: 7 });
   sink.close();
   assert.deepEqual([sink.lastPicture.time, sink.lastPicture.toBytes()[0]], [7, 99]);
+});
+
+test("a tone comes out at its pitch, with left and right interleaved", async () => {
+  const sink = createNodePort().openAudio(AUDIO_FORMAT);
+  const tone = openSound();
+  const samples = [];
+  for (let unit = 0; unit < 15; unit++) {
+    sink.submit(flowOf(tone.next(), 0), 0, 1, unit);
+    samples.push(...(await next(sink, "samples")));
+  }
+  sink.close();
+  for (const channel of [0, 1]) {
+    // The last 50 ms, which hold 22 cycles of 440 Hz.
+    const wave = samples.filter((_, at) => at % 2 === channel).slice(-2401);
+    assert.equal(wave.filter((level, at) => level < 0 && wave[at + 1] >= 0).length, 22);
+  }
 });
 
 vectorTest("a real Mac's silence decodes as such", "real-mac/audio.json", async ({ cases }) => {

@@ -45,13 +45,16 @@ export class SoftwareAudio extends SoftwareDecoder {
   }
 
   present(av, frame) {
-    const count = frame.nbSamples;
-    const planes = frame.data;
-    const samples = new Float32Array(count * planes.length);
-    planes.forEach((bytes, channel) => {
-      const plane = new Float32Array(bytes.buffer, bytes.byteOffset, count);
-      for (let at = 0; at < count; at++) samples[at * planes.length + channel] = plane[at];
-    });
-    if (!this.#muted) this.emit("samples", samples);
+    if (this.#muted) return;
+    const { nbSamples, channels } = frame;
+    const bytes = frame.toBuffer();
+    const planes = new Float32Array(bytes.buffer, bytes.byteOffset, nbSamples * channels);
+    const samples = new Float32Array(planes.length);
+    for (let channel = 0; channel < channels; channel++) {
+      for (let at = 0; at < nbSamples; at++) {
+        samples[at * channels + channel] = planes[channel * nbSamples + at];
+      }
+    }
+    this.emit("samples", samples);
   }
 }

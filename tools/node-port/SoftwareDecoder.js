@@ -25,9 +25,10 @@ export class SoftwareDecoder extends Emitter {
     return this.#queue.length;
   }
 
-  enqueue(bytes, time) {
+  /** With `reopen`, these bytes go to a newly configured decoder. */
+  enqueue(bytes, time, reopen = false) {
     if (this.#stopped) return;
-    this.#queue.push({ bytes, time });
+    this.#queue.push({ bytes, time, reopen });
     if (!this.#working) this.#work();
   }
 
@@ -38,7 +39,10 @@ export class SoftwareDecoder extends Emitter {
   close() {
     this.#stopped = true;
     this.flush();
-    if (this.#working) return;
+    if (!this.#working) this.#free();
+  }
+
+  #free() {
     this.#context?.freeContext();
     this.#packet?.free();
     this.#frame?.free();
@@ -51,6 +55,7 @@ export class SoftwareDecoder extends Emitter {
     try {
       const av = await loadFfmpeg();
       while (this.#queue.length > 0) {
+        if (this.#queue[0].reopen) this.#free();
         if (!this.#context) this.#open(av);
         await this.#decode(av, this.#queue.shift());
       }

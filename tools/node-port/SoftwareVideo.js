@@ -3,7 +3,9 @@ import { annexB, gatherBytes } from "./gather.js";
 import { SoftwareDecoder } from "./SoftwareDecoder.js";
 
 const MAX_BACKLOG = 8;
-const MAX_THREADS = 4;
+const MAX_THREADS = Math.min(4, availableParallelism());
+// Sharing a picture among threads costs a third more CPU, and one keeps up with about this many.
+const PIXELS_PER_THREAD = 2_400_000;
 
 /**
  * A video sink that also emits each "picture". Its `toBytes()` gives the three planes without
@@ -12,17 +14,29 @@ const MAX_THREADS = 4;
 export class SoftwareVideo extends SoftwareDecoder {
   #config;
   #shown = null;
+  #fellBehind = false;
 
   lastPicture = null;
+  threads;
 
   constructor(config) {
     super(config.codec);
     this.#config = config;
+    this.threads = Math.min(
+      MAX_THREADS,
+      Math.ceil((config.width * config.height) / PIXELS_PER_THREAD),
+    );
   }
 
-  submit(flow, first, count, time) {
-    if (this.backlog >= MAX_BACKLOG) return false;
-    this.enqueue(gatherBytes(flow, first, count), time);
+  submit(flow, first, count, time, isKey) {
+    if (this.backlog >= MAX_BACKLOG) {
+      this.#fellBehind = true;
+      return false;
+    }
+    // A decoder's threads are fixed when it opens, and a new decoder needs a key frame.
+    const reopen = isKey && this.#fellBehind && this.threads < MAX_THREADS;
+    if (reopen) this.threads = MAX_THREADS;
+    this.enqueue(gatherBytes(flow, first, count), time, reopen);
     return true;
   }
 
@@ -30,7 +44,7 @@ export class SoftwareVideo extends SoftwareDecoder {
     context.extraData = annexB(this.#config.parameterSets);
     // Threads that each took a frame would hold pictures back.
     context.threadType = av.FF_THREAD_SLICE;
-    context.threadCount = Math.min(MAX_THREADS, availableParallelism());
+    context.threadCount = this.threads;
     context.setFlags(av.AV_CODEC_FLAG_LOW_DELAY);
     context.setOption("err_detect", "explode");
   }
