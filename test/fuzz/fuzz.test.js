@@ -6,7 +6,7 @@ import { answer } from "../../tools/practice-mac/wire/macMessages.js";
 import { noticesIn } from "../support/wire.js";
 import { runCase, TARGETS } from "./runCase.js";
 
-const CASES = { signIn: 40, companion: 100, srtp: 50, session: 20 };
+const CASES = { srtp: 50, session: 20 };
 const USUAL_CASES = 200;
 
 for (const name of Object.keys(TARGETS)) {

@@ -52,8 +52,15 @@ export async function virtualSession(options = {}) {
   const openFlow = (flow) => nodePort.openFlow(quick ? { ...flow, slots: QUICK_SLOTS } : flow);
   const port = { ...nodePort, crypto: instantCrypto, resolve, subnets, openFlow };
 
-  const session = new Session({ createLink: () => new MacLink({ port, clock }), clock });
-  const rig = { clock, network, mac, session, sinks, states: [], notices: [], frames: 0 };
+  // Every link's failure, also one that a reconnect would hide.
+  const failures = [];
+  const createLink = () => {
+    const link = new MacLink({ port, clock });
+    link.on("error", (failure) => failures.push(failure));
+    return link;
+  };
+  const session = new Session({ createLink, clock });
+  const rig = { clock, network, mac, session, sinks, failures, states: [], notices: [], frames: 0 };
   session.on("change", ({ state }) => rig.states.at(-1) === state || rig.states.push(state));
   session.on("notice", ({ code }) => rig.notices.push(code));
   session.on("frame", () => rig.frames++);
@@ -93,6 +100,10 @@ export async function virtualSession(options = {}) {
     await mac.close();
     await clock.run(10);
     assert.deepEqual(mac.violations, []);
+    assert.deepEqual(
+      failures.filter(({ code }) => code === "internal"),
+      [],
+    );
     const leaks = { sockets: network.open.size, timers: clock.pendingTimers, sinks: sinksLeftOpen };
     assert.deepEqual(leaks, { sockets: 0, timers: 0, sinks: 0 });
   };

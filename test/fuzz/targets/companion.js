@@ -8,6 +8,7 @@ import { CompanionRelay } from "../../../src/session/CompanionRelay.js";
 import { Emitter } from "../../../src/utils/Emitter.js";
 import { counted16, join, u32 } from "../../../tools/practice-mac/wire/bytes.js";
 import { FakeClock } from "../../support/fakeClock.js";
+import { smallSrpCrypto } from "../smallSrp.js";
 
 const SESSION_KEY = Buffer.alloc(64, 5);
 const LABELS = ["out", "in"];
@@ -116,8 +117,8 @@ async function pairing(m, clock) {
     clock,
     pass(() => tablet),
   );
-  const randomBytes = (length) => Buffer.from(Array.from({ length }, () => m.below(256)));
-  const platform = { port: { crypto: { ...crypto, randomBytes } }, clock };
+  const randomBytes = (length) => Buffer.alloc(length).fill(1 + m.below(255), length - 1);
+  const platform = { port: { crypto: { ...smallSrpCrypto, randomBytes } }, clock };
   const code = "1234";
   const ends = Promise.allSettled([
     readHello(tablet.line).then((name) =>
@@ -133,6 +134,6 @@ async function pairing(m, clock) {
 }
 
 export function companion(m) {
-  const part = m.below(20) === 0 ? pairing : m.pick([fromPhone, fromPhone, fromTablet]);
+  const part = m.pick([pairing, fromPhone, fromPhone, fromPhone, fromTablet]);
   return part(m, new FakeClock());
 }

@@ -15,6 +15,7 @@ import {
 } from "../../../tools/practice-mac/wire/bytes.js";
 import * as mac from "../../../tools/practice-mac/wire/macMessages.js";
 import { scriptedChannel } from "../../support/wire.js";
+import { smallSrpCrypto } from "../smallSrp.js";
 
 const SALT = Buffer.alloc(32, 1);
 const STRETCHED = Buffer.alloc(128, 2);
@@ -27,12 +28,12 @@ const PINNED_KEY = crypto.hash("sha256", HOST_KEY);
 
 // A known secret lets the Mac's side be worked out once, and stretching would take all the time.
 const fixedCrypto = {
-  ...crypto,
+  ...smallSrpCrypto,
   randomBytes: (length) => (length === 32 ? SECRET : Buffer.alloc(length)),
   pbkdf2: (...args) => args.at(-1)(null, STRETCHED),
 };
 
-const srp = new Srp(crypto);
+const srp = new Srp(fixedCrypto);
 const verifier = await srp.raise(srp.passwordKey(SALT, STRETCHED));
 const A = await srp.raise(toNumber(SECRET));
 const B = await srp.serverValue(verifier, 7n);
