@@ -1,8 +1,8 @@
 // Where the Mac's picture sits in the view. A viewport is that rectangle in view points, with the
 // zoom, and the pan: how far the picture's centre is from the centre of the usable area.
 
-export const MIN_ZOOM = 1;
-export const MAX_ZOOM = 4;
+const MIN_ZOOM = 1;
+const MAX_ZOOM = 4;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 

@@ -1,10 +1,10 @@
 import { concat, fromUtf8, toUtf8, totalLength, u32, utf8Slices } from "../../utils/bytes.js";
+import { isMainlyText } from "../../utils/chooseFlavour.js";
 import { malformed } from "../../utils/errors.js";
 import { MAX_CLIPBOARD_BYTES } from "../linkInterface.js";
 
 const TEXT_STEP = 128 * 1024;
 const MAX_LABEL_BYTES = 1024;
-const BARE_LINK = /^https?:\/\/\S{1,4096}$/;
 
 const image = (type) => ({ name: `public.${type}`, mime: `image/${type}`, type });
 /** Best first within each kind. */
@@ -87,9 +87,8 @@ export async function readArchive(stream, size, pace) {
     }
   }
 
-  // A copied document carries a picture of itself, and a picture from the web its own address.
   const text = best.text && (await decodeText(best.text.bytes, best.text.encoding, pace));
-  if (text && !(best.image && BARE_LINK.test(text))) return { kind: "text", text };
+  if (text && (!best.image || isMainlyText(text))) return { kind: "text", text };
   if (best.image) return { kind: "image", type: best.image.type, bytes: best.image.bytes };
   return sawOversized ? { kind: "tooLarge" } : null;
 }

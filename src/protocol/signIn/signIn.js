@@ -49,7 +49,7 @@ function encryptForMac(crypto, der, bytes) {
   }
 }
 
-export function parseChallenge(block) {
+function parseChallenge(block) {
   const prime = toNumber(block.skip(1).bytes(block.u16()));
   const generator = toNumber(block.bytes(block.u16()));
   if (prime !== N || generator !== GENERATOR) throw malformed("SRP group");
