@@ -202,8 +202,8 @@ test("a Mac set to another script has no Latin keysyms, so its shortcuts go by p
 test("a password field never gets another character for one that the Mac's layout lacks", () => {
   const { hands, input, mac } = inputRig({ platform: "android" });
   input.setMacKeyboard({ secureInput: true, layoutName: "com.apple.keylayout.ABC" });
-  hands.tap(0x33, key("ł"));
+  hands.tap(0x33, key("ł")).tap(0x21, key("₹")).tap(0x04, key("ф"));
   input.setMacKeyboard({ layoutName: "com.apple.keylayout.Swedish" });
   hands.chord("rightOption", 0x08, key("€", "e", { altGraph: true }));
-  assert.equal(mac.take(), "ł↕ RightOption↕ €↕");
+  assert.equal(mac.take(), "ł↕ ₹↕ #0↕ RightOption↕ €↕");
 });

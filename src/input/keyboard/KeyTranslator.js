@@ -4,6 +4,8 @@ import { hasRole, KEYS, TEXT_OF_KEY, withoutRole } from "./keyTable.js";
 import { isLatin, keysymOf, positionOf } from "./strokes.js";
 
 const CANCELS_ACCENT = ["delete", "escape"];
+/** From Greek and Cyrillic to Thai and Georgian. */
+const OTHER_SCRIPT = /[\u0370-\u10ff]/;
 
 const NOTHING = { steps: [] };
 
@@ -114,6 +116,6 @@ export class KeyTranslator {
   #goesByPosition(text) {
     const { layout } = this.#mac;
     if (!this.#mac.needsKeys(text) || layout.spell(text)) return false;
-    return !layout.isWhollyKnown || !isLatin(text[0]);
+    return !layout.isWhollyKnown || OTHER_SCRIPT.test(text);
   }
 }

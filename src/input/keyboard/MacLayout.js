@@ -10,6 +10,8 @@ const LAYERS = {
   shiftOption: ["shift", "option"],
 };
 
+const SPACE = { stroke: namedKey("space"), modifiers: [] };
+
 /** The letters that the dead keys of these layouts make. */
 const ACCENTED = /^[À-Üà-üÿŸ]$/;
 
@@ -49,12 +51,11 @@ export class MacLayout {
   /** The presses that type a character, as `{ stroke, modifiers }`, if the layout has it. */
   spell(char) {
     if (this.#characters.has(char)) return [this.#characters.get(char)];
-    const isBareAccent = !ACCENTED.test(char);
+    const bare = this.#accents.get(markOf(char));
+    if (bare?.stroke.keysym === keysymOf(char)) return [bare, SPACE];
     const [letter, mark] = char.normalize("NFD");
-    const presses = isBareAccent
-      ? [this.#accents.get(markOf(char)), { stroke: namedKey("space"), modifiers: [] }]
-      : [this.#accents.get(mark), this.#characters.get(letter)];
-    return presses.every(Boolean) ? presses : undefined;
+    const presses = [this.#accents.get(mark), this.#characters.get(letter)];
+    return ACCENTED.test(char) && presses.every(Boolean) ? presses : undefined;
   }
 
   /** Layers are read simplest first, and the first way to a character stands. */
