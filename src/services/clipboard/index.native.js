@@ -3,7 +3,7 @@ import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import DeviceSignals from "@/modules/device-signals";
 import { MAX_CLIPBOARD_BYTES } from "@/src/protocol/linkInterface";
 import { fromDataUri, toBase64 } from "./base64";
-import { isMainlyText } from "./chooseFlavour";
+import { isMainlyText } from "@/src/utils/chooseFlavour";
 
 /** What password managers put beside a secret: a pasteboard type on iOS, an extra on Android. */
 const CONCEALED_MARKS = [

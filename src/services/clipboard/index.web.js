@@ -1,4 +1,4 @@
-import { isMainlyText } from "./chooseFlavour";
+import { isMainlyText } from "@/src/utils/chooseFlavour";
 
 // Browsers without this event (Firefox, Safari) also allow a read only during a key press. There,
 // any return to the page may bring a new item, and each one waits for Command-V.
