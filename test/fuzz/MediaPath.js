@@ -4,7 +4,7 @@ import { JOB_WORDS, slotSizeOf } from "../../src/protocol/media/ring.js";
 import { Srtcp } from "../../src/protocol/media/Srtcp.js";
 import { deriveKeys, RTP_LABEL, TAG_BYTES } from "../../src/protocol/media/srtpKeys.js";
 import { UdpFlow } from "../../tools/node-port/UdpFlow.js";
-import { FakeClock } from "../support/fakeClock.js";
+import { atOnce, FakeClock } from "../support/fakeClock.js";
 import { FakeAudioSink, FakeVideoSink } from "../support/fakeSinks.js";
 import { ENDPOINTS, handFedDgram } from "../support/mediaRig.js";
 import { RtpSender } from "../support/rtpSender.js";
@@ -53,7 +53,8 @@ export class MediaPath {
     const { clock, sinks } = this;
     const port = {
       crypto: ciphers,
-      openFlow: (options) => new Flow({ clock, dgram: this.#dgram }, { ...options, slots: SLOTS }),
+      openFlow: (options) =>
+        new Flow({ clock, dgram: this.#dgram, afterReads: atOnce }, { ...options, slots: SLOTS }),
       openVideo: (config) => sinks[sinks.push(new FakeVideoSink(clock, config)) - 1],
       openAudio: (config) => new FakeAudioSink(clock, config),
     };

@@ -3,7 +3,7 @@ import dgram from "node:dgram";
 import { once } from "node:events";
 import test from "node:test";
 import { createNodePort, gatherBytes } from "../../tools/node-port/index.js";
-import { FakeClock } from "../support/fakeClock.js";
+import { atOnce, FakeClock } from "../support/fakeClock.js";
 import { handFedDgram } from "../support/mediaRig.js";
 import { waitFor } from "../support/waitFor.js";
 import { portContract } from "./contract/index.js";
@@ -26,10 +26,10 @@ test("with the peer at our own address, a flow takes a free port", async (t) => 
   await waitFor(() => flow.poll(0) === 1);
 });
 
-test("a flow wakes on a marker, after 64 packets, or after 2 ms", () => {
+test("a flow wakes on a marker, after 16 packets, or after 2 ms", () => {
   const clock = new FakeClock();
   const dgram = handFedDgram();
-  const flow = createNodePort({ clock, dgram }).openFlow({
+  const flow = createNodePort({ clock, dgram, afterReads: atOnce }).openFlow({
     local: "a",
     peer: "b",
     port: 1,
@@ -40,11 +40,11 @@ test("a flow wakes on a marker, after 64 packets, or after 2 ms", () => {
   const receive = (second) => dgram.sockets.get(1).receive(Buffer.of(0x80, second));
   receive(0x64);
   receive(0xe4);
-  for (let n = 0; n < 65; n++) receive(0x64);
+  for (let n = 0; n < 17; n++) receive(0x64);
   clock.advance(10);
   assert.deepEqual(wakes, [
     [2, 0],
-    [66, 0],
-    [67, 2],
+    [18, 0],
+    [19, 2],
   ]);
 });

@@ -58,3 +58,6 @@ export class FakeClock {
     return true;
   }
 }
+
+/** Stands for `setImmediate` on virtual time. */
+export const atOnce = (callback) => callback();

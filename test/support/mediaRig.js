@@ -3,7 +3,7 @@ import { EventEmitter } from "node:events";
 import { MediaStreams } from "../../src/protocol/media/MediaStreams.js";
 import { Srtcp } from "../../src/protocol/media/Srtcp.js";
 import { createNodePort } from "../../tools/node-port/index.js";
-import { FakeClock } from "./fakeClock.js";
+import { atOnce, FakeClock } from "./fakeClock.js";
 import { FakeAudioSink, FakeVideoSink } from "./fakeSinks.js";
 import { ownBuffer } from "./MemoryNetwork.js";
 import { parameterPayload, RtpSender, sliceUnit, unitPayloads } from "./rtpSender.js";
@@ -56,6 +56,7 @@ export class MediaRig {
     this.port = createNodePort({
       clock: this.clock,
       dgram: this.dgram,
+      afterReads: atOnce,
       openVideo: (config) => keep(this.videoSinks, new FakeVideoSink(this.clock, config, sink)),
       openAudio: (config) => keep(this.audioSinks, new FakeAudioSink(this.clock, config)),
       ...port,

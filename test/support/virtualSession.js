@@ -4,7 +4,7 @@ import { MacLink } from "../../src/protocol/MacLink.js";
 import { Session } from "../../src/session/Session.js";
 import { createNodePort } from "../../tools/node-port/index.js";
 import { startPracticeMac } from "../../tools/practice-mac/index.js";
-import { FakeClock } from "./fakeClock.js";
+import { atOnce, FakeClock } from "./fakeClock.js";
 import { FakeAudioSink, FakeVideoSink } from "./fakeSinks.js";
 import { MemoryNetwork } from "./MemoryNetwork.js";
 
@@ -39,6 +39,7 @@ export async function virtualSession(options = {}) {
     clock,
     net,
     dgram,
+    afterReads: atOnce,
     probeDecoders: async () => decoders ?? { hevc444: LIMIT, hevc420: LIMIT, h264: LIMIT },
     openAudio: (config) => keep(new FakeAudioSink(clock, config)),
     openVideo(config) {

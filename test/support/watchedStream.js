@@ -8,7 +8,7 @@ import { annexB } from "../../tools/node-port/gather.js";
 import { createNodePort } from "../../tools/node-port/index.js";
 import { startPracticeMac } from "../../tools/practice-mac/index.js";
 import { encodeClip } from "./encodeClip.js";
-import { FakeClock } from "./fakeClock.js";
+import { atOnce, FakeClock } from "./fakeClock.js";
 import { FakeAudioSink, FakeVideoSink } from "./fakeSinks.js";
 import { MemoryNetwork } from "./MemoryNetwork.js";
 
@@ -66,7 +66,7 @@ export async function startWatchedStream({ coded, format, rightHashes }, load, f
   });
   const sinks = [];
   const port = createNodePort({
-    ...{ clock, net, dgram },
+    ...{ clock, net, dgram, afterReads: atOnce },
     openVideo: (config) => sinks[sinks.push(new TracingSink(clock, config)) - 1],
     openAudio: (config) => new FakeAudioSink(clock, config),
     probeDecoders: async () => ({ hevc444: LIMIT, hevc420: LIMIT, h264: LIMIT }),

@@ -5,7 +5,8 @@ import { GATHER_WORDS, JOB_WORDS, POSITION_MASK } from "../../src/protocol/media
 import { BatchCipher } from "./BatchCipher.js";
 import { freeNow } from "./freeNow.js";
 
-const WAKE_PACKETS = 64;
+// Fewer than on a device, because here input waits behind the reading as well.
+const WAKE_PACKETS = 16;
 const WAKE_MS = 2;
 // Linux caps a request silently, and macOS refuses one that is too large.
 const BUFFER_REQUESTS = [8, 6, 4, 2, 1].map((megabytes) => megabytes * 2 ** 20);
@@ -16,6 +17,7 @@ const lookup = (address, family, done) => done(null, address, family);
 /** A connected UDP socket that fills a ring. */
 export class UdpFlow extends Emitter {
   #clock;
+  #afterReads;
   #socket;
   #timer;
   #cipher = null;
@@ -28,9 +30,10 @@ export class UdpFlow extends Emitter {
   #closed = false;
   #stats = { received: 0, droppedFull: 0, droppedOversized: 0, receiveBufferBytes: 0 };
 
-  constructor({ clock, dgram }, { local, peer, port, slots, slotSize }) {
+  constructor({ clock, dgram, afterReads }, { local, peer, port, slots, slotSize }) {
     super();
     this.#clock = clock;
+    this.#afterReads = afterReads;
     this.#timer = new Timer(clock);
     this.#slots = slots;
     this.#slotSize = slotSize;
@@ -134,6 +137,7 @@ export class UdpFlow extends Emitter {
   #announce = () => {
     this.#armed = false;
     this.#timer.stop();
-    this.emit("packets");
+    // Not between two reads, where the work would hold up input that has already come.
+    this.#afterReads(() => this.#closed || this.emit("packets"));
   };
 }
