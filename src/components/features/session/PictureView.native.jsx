@@ -28,7 +28,7 @@ function createControls(native) {
 }
 
 /** The Mac's picture and cursor. It keeps the last picture until a sink has a newer one. */
-export default function PictureView({ ref, sink, style }) {
+export default function PictureView({ ref, sink }) {
   const [placement] = useState(() => new MacStream.Placement());
   useImperativeHandle(ref, () => createControls(placement), [placement]);
 
@@ -38,7 +38,7 @@ export default function PictureView({ ref, sink, style }) {
       aria-label="Mac screen"
       sink={sink?.native ?? null}
       placement={placement}
-      style={[styles.frame, style]}
+      style={styles.frame}
     />
   );
 }

@@ -31,7 +31,7 @@ function placeCursor(canvas, { shape, spot }) {
 }
 
 /** The Mac's picture and cursor. It keeps the last picture until a sink has a newer one. */
-export default function PictureView({ ref, sink, style }) {
+export default function PictureView({ ref, sink }) {
   const pictureRef = useRef(null);
   const cursorRef = useRef(null);
 
@@ -73,7 +73,7 @@ export default function PictureView({ ref, sink, style }) {
   }, []);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <canvas ref={pictureRef} role="img" aria-label="Mac screen" style={PICTURE} />
       <canvas ref={cursorRef} data-testid="mac-cursor" aria-hidden style={CURSOR} />
     </View>
