@@ -11,11 +11,15 @@ const require = createRequire(import.meta.url);
 const FOLDERS = { "linux x64": "linux64-bin", "darwin x64": "osx-bin", "darwin arm64": "osx-bin" };
 const folder = FOLDERS[`${process.platform} ${process.arch}`];
 
+/** The path of a `hermes` built from the release that the app has, which no package offers. */
+export const APP_HERMES = process.env.HERMES;
+
 /** For a test's `skip` option. */
-export const hermesIsMissing = !folder && "hermes-engine-cli has no build for this machine";
+export const hermesIsMissing =
+  !APP_HERMES && !folder && "hermes-engine-cli has no build for this machine";
 
 /**
- * The app's Hermes has #private members and this one does not. Babel's stand-in allocates at every
+ * The app's Hermes has #private members and the packaged one does not. Babel's stand-in allocates at every
  * use, which would swamp the benchmarks, so they become plain properties, named for their class.
  */
 function privateAsPlain({ types }) {
@@ -33,6 +37,22 @@ function privateAsPlain({ types }) {
   return { visitor: { Program: (program) => program.traverse({ Class: { exit: Class } }) } };
 }
 
+const FOR_APP_HERMES = {
+  presets: [[require.resolve("babel-preset-expo"), { enableBabelRuntime: false }]],
+  caller: { name: "metro", bundler: "metro", platform: "ios", engine: "hermes", isDev: false },
+};
+
+// The packaged Hermes is older than the app's, so it gets the preset's fullest profile.
+const FOR_OLD_HERMES = {
+  plugins: [privateAsPlain],
+  presets: [
+    [
+      require.resolve("@react-native/babel-preset"),
+      { unstable_transformProfile: "default", enableBabelRuntime: false },
+    ],
+  ],
+};
+
 async function compile(script) {
   const { outputFiles } = await build({
     stdin: {
@@ -49,15 +69,12 @@ async function compile(script) {
     write: false,
     mainFields: ["react-native", "browser", "module", "main"],
   });
-  // This Hermes is older than React Native's own, so it gets the preset's fullest profile.
-  const options = { unstable_transformProfile: "default", enableBabelRuntime: false };
   const { code } = await babel.transformAsync(outputFiles[0].text, {
     filename: "bundle.js",
     sourceType: "script",
     configFile: false,
     compact: true,
-    plugins: [privateAsPlain],
-    presets: [[require.resolve("@react-native/babel-preset"), options]],
+    ...(APP_HERMES ? FOR_APP_HERMES : FOR_OLD_HERMES),
   });
   return code;
 }
@@ -72,7 +89,7 @@ export async function runOnHermes(script, input) {
     const file = path.join(directory, "bundle.js");
     const data = JSON.stringify(JSON.stringify(input ?? null));
     await writeFile(file, `var INPUT = JSON.parse(${data});\n${await compile(script)}`);
-    const hermes = require.resolve(`hermes-engine-cli/${folder}/hermes`);
+    const hermes = APP_HERMES ?? require.resolve(`hermes-engine-cli/${folder}/hermes`);
     const { stdout } = await promisify(execFile)(hermes, ["-O", "-w", file], {
       maxBuffer: 2 ** 26,
     });
