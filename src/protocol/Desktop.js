@@ -93,6 +93,8 @@ export class Desktop {
 
   async leave() {
     const { channel, clock } = this.#context;
+    // The last counts, which would otherwise be up to a second old.
+    if (this.#statsTimer.running) this.#context.report("stats", this.stream.media.stats());
     this.#statsTimer.stop();
     this.clipboard.close();
     this.input?.close();

@@ -57,8 +57,9 @@ export class Stream extends Emitter {
       this.#giveUpFormat({ refusedByMac: true });
     } else if (strips > 1) {
       this.emit("failed", new LinkError("needsStrips"));
-    } else if (videoSsrc) {
-      this.media.setAnswer({ videoSsrc });
+    } else {
+      if (videoSsrc) this.media.setAnswer({ videoSsrc });
+      this.emit("step", { name: "answer" });
     }
     this.negotiator.onReply();
   }
@@ -115,7 +116,6 @@ export class Stream extends Emitter {
     });
     negotiator.on("answered", (outcome) => {
       this.#answered = true;
-      this.emit("step", { name: "answer" });
       this.#review();
       if (outcome) this.emit("settled", outcome);
     });
