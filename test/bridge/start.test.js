@@ -42,12 +42,12 @@ test("the practice Mac can be left out, and a port in use or a bad one is named"
   const [printed, port] = await server.printed(/:(\d+)[^]*Ctrl-C/);
   assert.doesNotMatch(printed, /Practice Mac/);
 
-  for (const [given, message] of [
-    [port, /is in use/],
-    ["70000", /0 to 65535/],
+  for (const [given, message, expected] of [
+    [port, /is in use/, 1],
+    ["70000", /0 to 65535/, 2],
   ]) {
     const { status, stderr } = await runCommand(t, command("--port", given, "--no-practice-mac"));
-    assert.equal(status, 1);
+    assert.equal(status, expected);
     assert.match(stderr, message);
   }
 });

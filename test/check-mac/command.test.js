@@ -19,13 +19,18 @@ const commandFor = (mac, flags) => [
 const start = (t, mac, flags, cwd) =>
   startCommand(t, commandFor(mac, flags), { cwd, env: { MAC_PASSWORD: mac.password } });
 
+function inTerminal(t, mac) {
+  const line = commandFor(mac, "--seconds 0").map((word) => `'${word}'`);
+  return startCommand(t, ["script", "-qec", line.join(" "), "/dev/null"]);
+}
+
 async function succeeded({ ended }) {
   const result = await ended;
   assert.equal(result.status, 0, result.stdout + result.stderr);
   return { ...lastJsonLine(result), printed: result.stdout + result.stderr };
 }
 
-describe("check-mac", { concurrency: 3 }, () => {
+describe("check-mac", { concurrency: 4 }, () => {
   test("a dropped link is recovered and counted, and replay time runs on through it", async (t) => {
     const mac = await withPracticeMac(t, ACCOUNT);
     // The link is cut at the first letter, and the first retry waits a second.
@@ -110,6 +115,48 @@ describe("check-mac", { concurrency: 3 }, () => {
     assert.match(result.printed, /refused that size/);
   });
 
+  test("--resize is waited for when only the scale changes", async (t) => {
+    const mac = await withPracticeMac(t, LIVE);
+    await succeeded(start(t, mac, "--seconds 0 --size 640x480 --resize 320x240@2"));
+    assert.deepEqual(mac.displayRequests.at(-1).points, { width: 320, height: 240 });
+  });
+
+  test("--resize to a size that has been refused is not waited for", async (t) => {
+    const mac = await withPracticeMac(t, { ...ACCOUNT, faults: { refuseSize: true } });
+    await succeeded(start(t, mac, "--seconds 0 --size 640x480 --resize 640x480"));
+    assert.equal(mac.displayRequests.length, 1);
+  });
+
+  test("a stream that stops shortly before the end does not pass unnoticed", async (t) => {
+    const mac = await withPracticeMac(t, ACCOUNT);
+    const folder = scratchFolder(t, { events: '{"t":0,"type":"text","text":"a"}' });
+    mac.on("log", ({ type }) => type === "text" && mac.stopStream());
+    const { reconnects } = await succeeded(start(t, mac, "--seconds 3 --replay events", folder));
+    assert.equal(reconnects, 1);
+  });
+
+  test("a display that falls asleep is no failure", async (t) => {
+    const mac = await withPracticeMac(t, ACCOUNT);
+    const run = start(t, mac, "--seconds 1");
+    await run.printed(/Decoded a picture/);
+    mac.sleepDisplay();
+    assert.equal((await succeeded(run)).reconnects, 0);
+  });
+
+  test("loss is counted to the end, however short the visit", async (t) => {
+    const loss = ({ flow, frame, index }) => flow === "video" && frame === 1 && index === 0;
+    const mac = await withPracticeMac(t, { ...ACCOUNT, animation: true, faults: { loss } });
+    const { printed } = await succeeded(start(t, mac, "--seconds 0.7"));
+    assert.match(printed, /received, [1-9]\d* lost/);
+  });
+
+  test("a refused offer is not reported as accepted", async (t) => {
+    const mac = await withPracticeMac(t, { ...ACCOUNT, faults: { refuseOffer: true } });
+    const { stdout } = await start(t, mac, "--seconds 0").ended;
+    assert.doesNotMatch(stdout, /accepted/);
+    assert.match(stdout, /Failed while offering/);
+  });
+
   test("--mirror shows the Mac's own screen", async (t) => {
     const monitors = [{ id: 1, width: 720, height: 450, scale: 1 }];
     const mac = await withPracticeMac(t, { ...LIVE, monitors });
@@ -150,10 +197,17 @@ describe("check-mac", { concurrency: 3 }, () => {
   const skip = process.platform !== "linux" && "needs util-linux's script";
   test("a terminal does not show the password as it is typed", { skip }, async (t) => {
     const mac = await withPracticeMac(t, ACCOUNT);
-    const line = commandFor(mac, "--seconds 0").map((word) => `'${word}'`);
-    const run = startCommand(t, ["script", "-qec", line.join(" "), "/dev/null"]);
+    const run = inTerminal(t, mac);
     await run.printed(/Password: /);
     run.child.stdin.write(`${mac.password}x\x7f\r`);
     assert.ok(!(await succeeded(run)).printed.includes("cret"));
+  });
+
+  test("Ctrl-C at the password prompt still gives the JSON line", { skip }, async (t) => {
+    const run = inTerminal(t, { host: "127.0.0.1", port: 1, user: "ada" });
+    await run.printed(/Password: /);
+    run.child.stdin.write("\x03");
+    const result = await run.ended;
+    assert.deepEqual([result.status, lastJsonLine(result).error], [1, "Interrupted."]);
   });
 });

@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import path from "node:path";
 import test from "node:test";
 import * as fc from "fast-check";
-import { UsageError, readOptions } from "../../tools/check-mac/options.js";
+import { readOptions } from "../../tools/check-mac/options.js";
 import { toRgba } from "../../tools/check-mac/png.js";
 import { parseReplay, readReplay } from "../../tools/check-mac/replay.js";
+import { UsageError } from "../../tools/commandLine.js";
 import { scratchFolder } from "../support/scratch.js";
 
 const refusal = (pattern) => (error) => error instanceof UsageError && pattern.test(error.message);
@@ -23,11 +24,12 @@ test("a host is taken as people paste it", () => {
 test("a size is used as given", () => {
   const sizeOf = (text) => readOptions(["mac", "--user", "me", "--size", text]).size;
   assert.deepEqual(sizeOf("393x852@2"), { width: 393, height: 852, scale: 2 });
+  assert.deepEqual(sizeOf(" 393 × 852 @ 2x "), { width: 393, height: 852, scale: 2 });
   assert.deepEqual(sizeOf("1920X1200"), { width: 1920, height: 1200, scale: 1 });
 });
 
 test("each bad flag is named", (t) => {
-  const folder = scratchFolder(t);
+  const folder = scratchFolder(t, { notes: "" });
   assert.throws(() => readOptions(["--user", "me"]), refusal(/one host/));
   assert.throws(() => readOptions(["mac"]), refusal(/--user/));
   assert.throws(() => readOptions(["mac:1", "--user=me", "--port=2"]), refusal(/different ports/));
@@ -35,7 +37,11 @@ test("each bad flag is named", (t) => {
     [["--port", "70000"], /1 to 65535/],
     [["--seconds", "soon"], /--seconds/],
     [["--seconds=-1"], /--seconds/],
-    [["--seconds"], /--seconds/],
+    [["--seconds"], /^--seconds needs a value/],
+    [["--png", "--json"], /^--png needs a value/],
+    [["--json=yes"], /^Option '--json' does not take an argument\.$/],
+    [["--png", path.join(folder, "notes/a.png")], /--png/],
+    [["--png", path.join(folder, "missing/")], /--png/],
     [["--size", "1180x820@3"], /--size takes/],
     [["--size", "1181x820"], /even/],
     [["--size", "0x0"], /too small/],
@@ -72,6 +78,7 @@ test("a bad replay line is named by its number, and not quoted", (t) => {
     ["hunter2", /^Line 3 of the replay file is not JSON\.$/],
     ["null", /Line 3 .*"t"/],
     ['{"t":-1,"type":"text","text":"a"}', /Line 3 .*"t"/],
+    ['{"t":1799230000000,"type":"text","text":"a"}', /Line 3 .*"t".*after the first picture/],
     ['{"t":1,"type":"constructor"}', /Line 3 .*"type"/],
     ['{"t":1,"type":"pointer","x":1,"y":"2","buttons":0}', /Line 3 .*"y"/],
     ['{"t":1,"type":"touch","phase":"began","touches":[null]}', /Line 3 .*"touches"/],

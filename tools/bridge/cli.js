@@ -1,5 +1,5 @@
 import { fork } from "node:child_process";
-import { parseArgs } from "node:util";
+import { exitWith, numberFlag, parseFlags, wantsHelp } from "../commandLine.js";
 import { SIGNALS } from "../launcher/programs.js";
 import { WEB_DIRECTORY } from "../launcher/webExport.js";
 import { startBridge } from "./index.js";
@@ -13,25 +13,25 @@ const USAGE = `Usage: npm start -- [OPTIONS]
   --no-practice-mac   Leave the practice Mac out
   --no-bonjour        Do not look for nearby Macs`;
 
-function readOptions() {
-  const flag = { type: "boolean" };
-  const options = { port: { type: "string" }, "no-practice-mac": flag, "no-bonjour": flag };
-  const { values } = parseArgs({ options: { ...options, help: flag } });
-  if (values.port !== undefined && !(/^\d+$/.test(values.port) && values.port <= 65535)) {
-    throw new Error("--port takes a number from 0 to 65535.");
-  }
-  return values;
-}
+const FLAGS = { texts: ["port"], switches: ["no-practice-mac", "no-bonjour"] };
 
 function forkPracticeMac() {
   const child = fork(new URL("practiceMacProcess.js", import.meta.url));
   return new Promise((resolve, reject) => {
-    child.once("message", resolve);
-    child.once("exit", () => reject(new Error("The practice Mac did not start.")));
+    let onExit = () =>
+      reject(new Error("The practice Mac did not start. --no-practice-mac leaves it out."));
+    child.once("exit", () => onExit());
+    child.once("message", (mac) => {
+      onExit = () =>
+        console.error("The practice Mac has stopped. Start this again to get it back.");
+      resolve(mac);
+    });
   });
 }
 
-async function serve(options) {
+async function serve(args) {
+  const { values: options } = parseFlags(args, FLAGS);
+  const chosenPort = numberFlag(options, "port", { most: 65_535 });
   const practiceMac = options["no-practice-mac"] ? undefined : await forkPracticeMac();
   const listen = (port) =>
     startBridge({
@@ -40,9 +40,9 @@ async function serve(options) {
       practiceMac,
       bonjour: !options["no-bonjour"],
     });
-  const bridge = await (options.port === undefined
+  const bridge = await (chosenPort === undefined
     ? onUsualPort(USUAL_PORT, listen)
-    : listen(Number(options.port)));
+    : listen(chosenPort));
   for (const signal of SIGNALS) process.on(signal, () => bridge.close().then(() => process.exit()));
 
   console.log(`Remote Mac Screen Viewer is at ${bridge.url}`);
@@ -54,15 +54,6 @@ async function serve(options) {
   console.log("Press Ctrl-C to stop.");
 }
 
-try {
-  const options = readOptions();
-  if (options.help) console.log(USAGE);
-  else await serve(options);
-} catch (error) {
-  const taken = error.code === "EADDRINUSE";
-  console.error(
-    taken ? `Port ${error.port} is in use. Choose another with --port.` : error.message,
-  );
-  if (error.code?.startsWith("ERR_PARSE_ARGS")) console.error(`\n${USAGE}`);
-  process.exit(1);
-}
+const args = process.argv.slice(2);
+if (wantsHelp(args)) console.log(USAGE);
+else await serve(args).catch(exitWith);

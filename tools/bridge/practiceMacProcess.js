@@ -1,4 +1,5 @@
 // The practice Mac of `npm start`. Encoding has a process of its own, so it never delays the bridge.
+import { exitWith } from "../commandLine.js";
 import { SIGNALS } from "../launcher/programs.js";
 import { startPracticeMac } from "../practice-mac/index.js";
 import { loadPrivateKey } from "../practice-mac/savedKey.js";
@@ -13,5 +14,5 @@ process.on("disconnect", () => process.exit());
 
 const { host, port, user, password } = await onUsualPort(USUAL_PORT, (portNumber) =>
   startPracticeMac({ port: portNumber, paced: true, privateKey: loadPrivateKey() }),
-);
+).catch(exitWith);
 process.send({ host, port, user, password });

@@ -3,10 +3,10 @@ import http from "node:http";
 import { WebSocketServer } from "ws";
 import { MAX_MESSAGE_BYTES } from "../../src/services/bridge/messages.js";
 import { Guard } from "./guard.js";
+import { LOOPBACK } from "./Noticeboard.js";
 import { Page } from "./Page.js";
 import { readWebFile } from "./webFiles.js";
 
-const LOOPBACK = "127.0.0.1";
 export const MAX_OBJECTS = 256;
 
 const HEADERS = {

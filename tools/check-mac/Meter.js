@@ -1,8 +1,12 @@
 import { MacLink } from "../../src/protocol/MacLink.js";
+import { Emitter } from "../../src/utils/Emitter.js";
 import { createNodePort } from "../node-port/index.js";
 
-/** Makes a session's links, on a port that it watches, and keeps count across all of them. */
-export class Meter {
+/**
+ * Makes a session's links, on a port that it watches, and keeps count across all of them. It emits
+ * "heard" at each sign that the Mac is still streaming.
+ */
+export class Meter extends Emitter {
   /** When the first TCP connection was begun. */
   dialledAt = null;
   lastPicture = null;
@@ -14,6 +18,7 @@ export class Meter {
   #flows = [];
 
   constructor(clock) {
+    super();
     const port = createNodePort({ clock });
     this.#clock = clock;
     this.#port = {
@@ -31,6 +36,10 @@ export class Meter {
     const link = new MacLink({ port: this.#port, clock: this.#clock });
     const index = this.#linkTotals.push({ lost: 0, keyFrameRequests: 0 }) - 1;
     link.on("stats", (totals) => (this.#linkTotals[index] = totals));
+    // A sleeping display sends no packets, so TCP has to do then.
+    let isBusy = false;
+    link.on("busy", (busy) => (isBusy = busy));
+    link.on("heartbeat", () => isBusy && this.emit("heard"));
     return link;
   };
 
@@ -52,6 +61,7 @@ export class Meter {
 
   #watchFlow(flow) {
     const index = this.#flows.push(flow) - 1;
+    flow.on("packets", () => this.emit("heard"));
     const close = flow.close.bind(flow);
     flow.close = () => {
       // Only its counts are kept, because its ring is large.

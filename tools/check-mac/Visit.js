@@ -1,11 +1,12 @@
 import { Session } from "../../src/session/Session.js";
 import { Timer } from "../../src/utils/clock.js";
 import { describeFailure } from "../../src/utils/errors.js";
+import { isSameSize } from "../../src/utils/presets.js";
 
 // How long a reconnect or resize that is under way when time is up may take to finish.
 const OVERTIME_MS = 120_000;
 
-const INTERRUPTED = { message: "Interrupted.", hint: "Run it again, and let it finish." };
+export const INTERRUPTED = { message: "Interrupted.", hint: "Run it again, and let it finish." };
 
 /** One session of a given length, with an optional resize halfway through. */
 export class Visit {
@@ -45,10 +46,9 @@ export class Visit {
       this.#awaitedSize = null;
       this.#report.note(message);
     });
-    session.on("frame", () => {
-      if (this.firstPictureMs === null) this.#begin(replay);
-      this.#endIfDone();
-    });
+    session.once("frame", () => this.#begin(replay));
+    // Not when time is up, or a Mac that died in the last few seconds would pass.
+    this.#meter.on("heard", () => this.#endIfDone());
     const displayMode = mirror ? "mirror" : "virtual";
     session.start({ host, port, credentials, size, displayMode, clipboardSync: false });
 
@@ -66,11 +66,11 @@ export class Visit {
   }
 
   #begin(replay) {
-    const { stayMs, resize } = this.#plan;
+    const { stayMs, size, resize } = this.#plan;
     this.firstPictureMs = Math.round(this.#meter.elapsedMs);
     replay?.start(this.#clock.now());
     if (resize) {
-      this.#awaitedSize = resize;
+      if (!isSameSize(size, resize)) this.#awaitedSize = resize;
       this.#halfway.start(stayMs / 2, () => {
         this.#report.note(`Asking for ${resize.width}x${resize.height}@${resize.scale}`);
         this.session.setSize(resize);
@@ -81,7 +81,6 @@ export class Visit {
       this.#deadline.start(OVERTIME_MS, () =>
         this.#outcome.resolve(describeFailure("streamStalled")),
       );
-      this.#endIfDone();
     });
   }
 
@@ -92,15 +91,14 @@ export class Visit {
     if (became("state", "reconnecting")) this.#report.note("The stream stopped; reconnecting");
     if (now.reconnects > before.reconnects) this.#report.note("Reconnected");
     if (now.state === "failed") this.#outcome.resolve(now.error);
-    this.#endIfDone();
   }
 
   #endIfDone() {
-    const { state, resizing } = this.session.snapshot;
+    const { state, resizing, scale } = this.session.snapshot;
     if (!this.#timeIsUp || state !== "streaming" || resizing) return;
     const size = this.#awaitedSize;
     const { width, height } = this.#meter.lastPicture;
-    if (size && (width !== size.width * size.scale || height !== size.height * size.scale)) return;
+    if (size && !isSameSize(size, { width: width / scale, height: height / scale, scale })) return;
     this.#outcome.resolve(null);
   }
 }

@@ -1,10 +1,11 @@
 import { systemClock as clock } from "../../src/utils/clock.js";
+import { USAGE_STATUS, UsageError, wantsHelp } from "../commandLine.js";
 import { SIGNALS } from "../launcher/programs.js";
 import { Meter } from "./Meter.js";
-import { USAGE, UsageError, readOptions } from "./options.js";
+import { USAGE, readOptions } from "./options.js";
 import { readPassword } from "./password.js";
 import { Report } from "./report.js";
-import { Visit } from "./Visit.js";
+import { INTERRUPTED, Visit } from "./Visit.js";
 
 const DEFAULT_STAY_MS = 5000;
 const AFTER_REPLAY_MS = 1000;
@@ -50,7 +51,6 @@ async function check() {
   const report = new Report(meter);
   visit = new Visit({ plan: { ...options, stayMs }, clock, meter, report });
   const replay = events && new Replay({ events, session: visit.session, clock });
-  for (const signal of SIGNALS) process.on(signal, () => visit.interrupt());
 
   const sessionFailure = await visit.run({ username: options.user, password }, replay);
   if (replay) report.note(`Replayed ${replay.played} of ${events.length} events`);
@@ -61,14 +61,21 @@ async function check() {
   return failure;
 }
 
-if (args.includes("--help") || args.includes("-h")) {
+function finish(failure) {
+  if (args.includes("--json")) console.log(JSON.stringify(summarise(failure)));
+  const status = failure instanceof UsageError ? USAGE_STATUS : Number(Boolean(failure));
+  process.stdout.write("", () => process.exit(status));
+}
+
+if (wantsHelp(args)) {
   console.log(USAGE);
 } else {
+  for (const signal of SIGNALS) {
+    process.on(signal, () => (visit ? visit.interrupt() : finish(INTERRUPTED)));
+  }
   const failure = await check().catch((error) => {
-    console.error(error instanceof UsageError ? `${error.message} See --help.` : error);
+    console.error(error instanceof UsageError ? error.explanation : error);
     return error;
   });
-  if (args.includes("--json")) console.log(JSON.stringify(summarise(failure)));
-  const status = failure instanceof UsageError ? 2 : Number(Boolean(failure));
-  process.stdout.write("", () => process.exit(status));
+  finish(failure);
 }

@@ -1,9 +1,9 @@
 import { accessSync, constants, statSync } from "node:fs";
 import path from "node:path";
-import { parseArgs } from "node:util";
-import { PORT_RANGE_ERROR, parseAddress, parsePort } from "../../src/utils/address.js";
+import { PORT_RANGE_ERROR, parsePort } from "../../src/utils/address.js";
 import { DEFAULT_PORT } from "../../src/utils/macRecord.js";
 import { MAX_PIXELS, MAX_SIDE_PIXELS } from "../../src/utils/presets.js";
+import { UsageError, numberFlag, parseFlags, readAddress } from "../commandLine.js";
 
 export const USAGE = `Usage: check-mac HOST --user NAME [OPTIONS]
 
@@ -20,14 +20,17 @@ address or key. The password is asked for, or read from MAC_PASSWORD.
   --replay FILE    Send device events, one JSON object a line, each at its t in milliseconds
   --json           End with one line of JSON, on failure too`;
 
-const MAX_SECONDS = 7 * 24 * 3600;
+export const MAX_SECONDS = 7 * 24 * 3600;
 const MIN_POINTS = 100;
 
-/** The command was given something that it cannot use. */
-export class UsageError extends Error {}
+const FLAGS = {
+  texts: ["user", "port", "seconds", "size", "resize", "png", "replay"],
+  switches: ["mirror", "json"],
+  allowPositionals: true,
+};
 
 function parseSize(flag, text) {
-  const match = /^(\d+)\s*[x×]\s*(\d+)(?:@([12])x?)?$/i.exec(text.trim());
+  const match = /^(\d+)\s*[x×]\s*(\d+)(?:\s*@\s*([12])x?)?$/i.exec(text.trim());
   if (!match) throw new UsageError(`${flag} takes points and a scale of 1 or 2, like 1180x820@2.`);
   const [width, height, scale] = [match[1], match[2], match[3] ?? 1].map(Number);
   const [across, down] = [width * scale, height * scale];
@@ -43,53 +46,29 @@ function parseSize(flag, text) {
   return { width, height, scale };
 }
 
-function parseSeconds(text) {
-  const seconds = text.trim() === "" ? NaN : Number(text);
-  if (seconds >= 0 && seconds <= MAX_SECONDS) return seconds;
-  throw new UsageError(`--seconds takes a number from 0 to ${MAX_SECONDS}.`);
-}
-
 function parseTarget(positionals, portText) {
   if (positionals.length !== 1) throw new UsageError("Give one host: the Mac's name or address.");
-  const { host, port, error } = parseAddress(positionals[0]);
-  if (error) throw new UsageError(error);
-  if (portText === undefined) return { host, port: port ?? DEFAULT_PORT };
-  const given = parsePort(portText);
-  if (given === null) throw new UsageError(PORT_RANGE_ERROR);
-  if (port !== null && port !== given)
-    throw new UsageError("The host and --port name different ports.");
-  return { host, port: given };
+  const flagPort = portText === undefined ? undefined : parsePort(portText);
+  if (flagPort === null) throw new UsageError(PORT_RANGE_ERROR);
+  const { host, port = DEFAULT_PORT } = readAddress(positionals[0], flagPort);
+  return { host, port };
 }
 
 /** Found out before the session, whose picture would otherwise be lost. */
 function checkWritable(file) {
   try {
     const existing = statSync(file, { throwIfNoEntry: false });
-    accessSync(existing ? file : path.dirname(file), constants.W_OK);
-    if (file !== "" && !existing?.isDirectory()) return file;
+    // With the separator, a file does not pass for a folder.
+    accessSync(existing ? file : path.dirname(file) + path.sep, constants.W_OK);
+    if (file !== "" && !file.endsWith(path.sep) && !existing?.isDirectory()) return file;
   } catch {
     // The message below covers a missing folder and a forbidden one.
   }
   throw new UsageError("--png needs the name of a file in a folder that can be written to.");
 }
 
-function parseFlags(args) {
-  const [text, flag] = [{ type: "string" }, { type: "boolean" }];
-  const texts = ["user", "port", "seconds", "size", "resize", "png", "replay"];
-  const options = Object.fromEntries(texts.map((name) => [name, text]));
-  try {
-    return parseArgs({
-      args,
-      allowPositionals: true,
-      options: { ...options, mirror: flag, json: flag },
-    });
-  } catch (error) {
-    throw new UsageError(error.message.split(/\n|(?<=\.) /)[0]);
-  }
-}
-
 export function readOptions(args) {
-  const { values, positionals } = parseFlags(args);
+  const { values, positionals } = parseFlags(args, FLAGS);
   const target = parseTarget(positionals, values.port);
   const user = values.user?.trim();
   if (!user) throw new UsageError("Name the account on the Mac with --user.");
@@ -105,7 +84,7 @@ export function readOptions(args) {
     mirror: values.mirror === true,
     size: parseSize("--size", values.size ?? "1180x820@2"),
     resize: optional("resize", (text) => parseSize("--resize", text)),
-    seconds: optional("seconds", parseSeconds),
+    seconds: numberFlag(values, "seconds", { most: MAX_SECONDS, whole: false }) ?? null,
     png: optional("png", checkWritable),
     replay: values.replay ?? null,
   };

@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import { Input } from "../../src/input/Input.js";
 import { Timer } from "../../src/utils/clock.js";
-import { UsageError } from "./options.js";
+import { UsageError } from "../commandLine.js";
+import { MAX_SECONDS } from "./options.js";
 
 const number = Number.isFinite;
 const text = (value) => typeof value === "string";
@@ -48,7 +49,9 @@ function parseLine(line, lineNumber) {
   } catch {
     throw problem("is not JSON");
   }
-  if (!(number(event?.t) && event.t >= 0)) throw problem('needs "t", a time in milliseconds');
+  if (!(number(event?.t) && event.t >= 0 && event.t <= MAX_SECONDS * 1000)) {
+    throw problem(`needs "t", from 0 to ${MAX_SECONDS * 1000} ms after the first picture`);
+  }
   const fields = FIELDS.get(event.type);
   if (!fields) throw problem(`needs a "type" from ${[...FIELDS.keys()].join(", ")}`);
   const wrong = Object.keys(fields).find((name) => !fields[name](event[name]));

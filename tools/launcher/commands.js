@@ -56,7 +56,7 @@ async function prepareBrowser(node) {
 
 const TOOLS = {
   async start(node, args) {
-    if (!args.includes("--help")) await ensureWebExport(node);
+    if (!args.includes("--help") && !args.includes("-h")) await ensureWebExport(node);
     await runTool(node, "tools/bridge/cli.js", args);
   },
   "practice-mac": (node, args) => runTool(node, "tools/practice-mac/cli.js", args),

@@ -66,9 +66,41 @@ export const NO_FAULTS = {
   tcpCutAt: null,
 };
 
-/** A misspelt switch would leave a test passing without its fault, so it is refused. */
+const STEPS = "greeting hostKey challenge result serverInit keys layout ports answer".split(" ");
+const CHOICES = {
+  stallAt: [null, ...STEPS],
+  badChallenge: [null, "group", "zero", "iterations"],
+  loginChoice: [null, "granted", "pending", "declined", "hangUp"],
+  refusedAs: ["unchanged", "scale1", "swapped", "other", "ignored"],
+  udpBlocked: [false, true, "audio", "video"],
+};
+const SHARES = ["loss", "reorder", "duplicate", "forge"];
+const TESTS = [...SHARES, "refuseSize", "refuseOffer", "ignore420"];
+/** At less than these, the Mac would send pieces or packets without end. */
+const LEAST = { recordBytes: 1, tcpChunk: 1, audioIntervalMs: 10, audioDriftPpm: -1e5 };
+
+/** What a switch takes, in words, if `value` is not that. */
+function expectation(name, value) {
+  const unless = (fits, words) => (fits ? null : words);
+  if (value === NO_FAULTS[name] || (TESTS.includes(name) && typeof value === "function"))
+    return null;
+  if (CHOICES[name])
+    return unless(CHOICES[name].includes(value), CHOICES[name].map(String).join(", "));
+  if (name === "banner" || name === "refusalText") return unless(typeof value === "string", "text");
+  if (NO_FAULTS[name] === false) return unless(value === true, "true or false");
+  const isNumber = typeof value === "number";
+  if (SHARES.includes(name))
+    return unless(isNumber && value >= 0 && value <= 1, "a share from 0 to 1");
+  const least = LEAST[name] ?? 0;
+  return unless(isNumber && value >= least, `a number from ${least}`);
+}
+
+/** A misspelt switch or value would leave a test passing without its fault, so it is refused. */
 export function mergeFaults(faults, changes) {
-  const unknown = Object.keys(changes).find((name) => !(name in NO_FAULTS));
-  if (unknown) throw new Error(`The practice Mac has no fault named "${unknown}"`);
+  for (const [name, value] of Object.entries(changes)) {
+    if (!Object.hasOwn(NO_FAULTS, name)) throw new Error(`There is no fault named "${name}".`);
+    const expected = expectation(name, value);
+    if (expected) throw new Error(`The fault "${name}" takes ${expected}.`);
+  }
   return { ...faults, ...changes };
 }

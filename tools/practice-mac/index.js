@@ -1,5 +1,4 @@
 import nodeDgram from "node:dgram";
-import { appendFileSync, writeFileSync } from "node:fs";
 import nodeNet from "node:net";
 import { systemClock } from "../../src/utils/clock.js";
 import { StagedMac } from "./StagedMac.js";
@@ -25,14 +24,6 @@ const DEFAULTS = {
   dgram: nodeDgram,
 };
 
-function logTo(file, mac) {
-  const brief = (key, value) => (key === "bytes" || key === "data" ? undefined : value);
-  const append = (entry) => appendFileSync(file, `${JSON.stringify(entry, brief)}\n`);
-  writeFileSync(file, "");
-  mac.on("log", append);
-  mac.on("violations", (violation) => append({ type: "violation", ...violation }));
-}
-
 /** Starts a simulated Mac. docs/practice-mac.md lists the options and what comes back. */
 export async function startPracticeMac(given = {}) {
   const chosen = Object.entries(given).filter(([, value]) => value !== undefined);
@@ -44,7 +35,6 @@ export async function startPracticeMac(given = {}) {
     : import("./media/clipSource.js"));
 
   const mac = new StagedMac({ ...options, openPictures, openSound });
-  if (options.logFile) logTo(options.logFile, mac);
   try {
     await mac.listen();
   } catch (error) {

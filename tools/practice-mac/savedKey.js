@@ -7,8 +7,7 @@ import { generatePrivateKey } from "./signIn/HostKey.js";
 const STATE_HOME = process.env.XDG_STATE_HOME || path.join(homedir(), ".local", "state");
 const KEY_FILE = path.join(STATE_HOME, "remote-mac-screen-viewer", "practice-mac.pem");
 
-/** Viewers pin the host key, so it is kept from one run to the next. */
-export function loadPrivateKey() {
+function readOrCreate() {
   if (!existsSync(KEY_FILE)) {
     const draft = `${KEY_FILE}.${process.pid}`;
     const pem = generatePrivateKey().export({ type: "pkcs8", format: "pem" });
@@ -17,4 +16,16 @@ export function loadPrivateKey() {
     renameSync(draft, KEY_FILE);
   }
   return createPrivateKey(readFileSync(KEY_FILE));
+}
+
+/** Viewers pin the host key, so it is kept from one run to the next. */
+export function loadPrivateKey() {
+  try {
+    return readOrCreate();
+  } catch (cause) {
+    const advice = cause.syscall
+      ? `cannot be kept (${cause.code}). Set XDG_STATE_HOME to a folder that can be written to.`
+      : "is damaged. Delete it, and a new one will be made.";
+    throw new Error(`The practice Mac's key, ${KEY_FILE}, ${advice}`, { cause });
+  }
 }

@@ -1,6 +1,5 @@
 import { Timer } from "../../../src/utils/clock.js";
-
-const plainAddress = (address) => address?.replace(/^::ffff:/, "");
+import { plainAddress } from "../../node-port/addresses.js";
 
 /** A viewer's socket, and what the network does to it: splitting, cutting and silence. */
 export class TcpLink {

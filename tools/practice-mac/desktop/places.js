@@ -2,7 +2,7 @@ export const RAMP_GREYS = [0, 16, 235, 243, 255];
 export const MENU_HEIGHT = 30;
 export const TITLE_HEIGHT = 38;
 export const ROW_HEIGHT = 36;
-export const FONT_SIZE = 16;
+const FONT_SIZE = 16;
 /** The advance of the editor's monospaced typeface, and its line height, for each point of size. */
 const CELL = { width: 0.612, height: 1.5 };
 const MARGIN = 24;

@@ -74,22 +74,21 @@ export class UdpPorts {
   }
 
   async #open(name, address, wanted) {
-    // A viewer on this machine may bind the same fixed port on every address.
-    const settings = { type: isIPv6(address) ? "udp6" : "udp4", reuseAddr: wanted !== 0 };
-    const bind = (port) =>
+    const type = isIPv6(address) ? "udp6" : "udp4";
+    const bind = (port, reuseAddr) =>
       new Promise((resolve, reject) => {
-        const socket = this.#mac.options.dgram.createSocket(settings);
+        const socket = this.#mac.options.dgram.createSocket({ type, reuseAddr });
         socket.on("error", reject);
         socket.bind(port, address, () => resolve(socket));
       });
 
-    let socket = await bind(wanted);
-    if (wanted === 0) {
-      // Linux takes back a port of its own choosing when a socket disconnects, as after a probe.
-      const { port } = socket.address();
-      socket.close();
-      socket = await bind(port);
-    }
+    // A viewer on this machine may bind the same fixed port on every address, so the port is
+    // shared, and only a trial shows that another Mac has it. The trial also picks a free one:
+    // Linux takes back a port of its own choosing when a socket disconnects, as after a probe.
+    const trial = await bind(wanted, false);
+    const { port } = trial.address();
+    trial.close();
+    const socket = await bind(port, wanted !== 0);
     socket.on("message", (bytes, from) =>
       this.#receive({ at: name, bytes: Buffer.from(bytes), from }),
     );
