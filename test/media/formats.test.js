@@ -12,6 +12,7 @@ import { fromHex, toHex, vectorTest } from "../support/vectors.js";
 function depacketize(codec, payloads, entries = 64) {
   const flow = {
     ring: new Uint8Array(Buffer.concat(payloads)),
+    lengths: new Int32Array(1),
     gather: new Int32Array(entries * 3),
   };
   const picture = new Depacketizer(flow, CODECS[codec]);

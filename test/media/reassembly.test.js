@@ -2,7 +2,13 @@ import assert from "node:assert/strict";
 import test from "node:test";
 import * as fc from "fast-check";
 import { FRAME_MS, MediaRig } from "../support/mediaRig.js";
-import { PARAMETER_SETS, parameterPayload, RtpSender, sliceUnit } from "../support/rtpSender.js";
+import {
+  PARAMETER_SETS,
+  parameterPayload,
+  RtpSender,
+  sliceUnit,
+  unitPayloads,
+} from "../support/rtpSender.js";
 
 const ENDINGS = {
   "marker and count": {},
@@ -144,6 +150,46 @@ test("under any loss, reordering and duplication the decoder gets only right pic
       run,
     ),
     { seed: 1, numRuns: 250 },
+  );
+});
+
+test("packets that look alike are still checked one by one", async () => {
+  const trouble = fc.tuple(fc.nat(29), fc.constantFrom("forged", "repeated", "late", "report"));
+  const run = (codec, index, slotsUsed, troubles) => {
+    const rig = new MediaRig({ codec, sender: { index } });
+    const key = rig.show({ isKey: true, size: 40 });
+    rig.deliver(Array(slotsUsed).fill(Buffer.alloc(1)));
+    rig.wait(5);
+    // Three slices in fragments of one size, so that a unit ends and begins inside a run.
+    const slices = [1, 2, 3].map((seed) =>
+      sliceUnit(codec, false, codec === "hevc" ? 1002 : 1001, seed),
+    );
+    const payloads = slices.flatMap((slice) => unitPayloads(codec, slice, 100));
+    const packets = rig.video.picture(payloads, 400);
+    const [wire, late] = [[], []];
+    for (const [at, packet] of packets.entries()) {
+      const kind = new Map(troubles).get(at);
+      if (kind === "forged") wire.push(packet.with(60, packet[60] ^ 1));
+      if (kind === "report") wire.push(rig.senderReport());
+      if (kind !== "forged" && kind !== "late") wire.push(packet);
+      if (kind !== "report" && kind) late.push(packet);
+    }
+    rig.deliver([...wire, ...late]);
+    rig.wait(5);
+    const picture = Uint8Array.from(slices.flatMap((slice) => [0, 0, 0, 1, ...slice]));
+    assert.deepEqual(rig.decoded, [key, picture]);
+    const { packets: counted, lost } = rig.media.stats();
+    assert.deepEqual([counted, lost], [rig.video.count + rig.audio.count, 0]);
+  };
+  await fc.assert(
+    fc.property(
+      fc.constantFrom("hevc", "h264"),
+      fc.constantFrom(0, 65_520),
+      fc.constantFrom(0, 8180),
+      fc.array(trouble, { maxLength: 4 }),
+      run,
+    ),
+    { seed: 5, numRuns: 120 },
   );
 });
 

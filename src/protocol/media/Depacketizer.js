@@ -1,7 +1,7 @@
 import { unitType } from "./codecs.js";
 import * as layout from "./ring.js";
 
-const { GATHER_WORDS } = layout;
+const { GATHER_WORDS, slotSizeOf } = layout;
 
 const FIRST_FRAGMENT = 0x80;
 const LAST_FRAGMENT = 0x40;
@@ -14,7 +14,9 @@ const AVCC = 0x61766343; // "avcC"
  * copied but the parameter sets, which stay out of the list.
  */
 export class Depacketizer {
-  constructor({ ring, gather }, codec) {
+  constructor(flow, codec) {
+    const { ring, gather } = flow;
+    this.slotSize = slotSizeOf(flow);
     this.ring = ring;
     this.gather = gather;
     this.capacity = gather.length / GATHER_WORDS;
@@ -40,19 +42,26 @@ export class Depacketizer {
     return this.invalid || this.unitEntry >= 0;
   }
 
-  /** A short cut through `add`, taken only if the payload continues a unit without ending it. */
-  addIfMiddle(start, end) {
-    const { ring, gather, entries } = this;
-    const data = start + this.fragmentHeaderBytes;
-    if (this.unitEntry < 0 || entries === this.capacity || data >= end) return false;
-    if (ring[start] !== this.fragmentByte || ring[data - 1] >= LAST_FRAGMENT) return false;
-    const at = entries * GATHER_WORDS;
-    gather[at] = data;
-    gather[at + 1] = end - data;
-    gather[at + 2] = 0;
-    this.entries = entries + 1;
-    this.unitLength += end - data;
-    return true;
+  /**
+   * A short cut through `add` for up to `count` payloads, in the slots after that of `start` and
+   * bounded like it. Takes those that continue a unit without ending it, and returns their number.
+   */
+  addMiddles(start, end, count) {
+    const { ring, gather, entries, slotSize, fragmentByte, fragmentHeaderBytes } = this;
+    const length = end - start - fragmentHeaderBytes;
+    if (this.unitEntry < 0 || length <= 0) return 0;
+    const last = Math.min(entries + count, this.capacity) * GATHER_WORDS;
+    let at = entries * GATHER_WORDS;
+    for (let payload = start + slotSize; at < last; payload += slotSize, at += GATHER_WORDS) {
+      const data = payload + fragmentHeaderBytes;
+      if (ring[payload] !== fragmentByte || ring[data - 1] >= LAST_FRAGMENT) break;
+      gather[at] = data;
+      gather[at + 1] = length;
+      gather[at + 2] = 0;
+    }
+    this.entries = at / GATHER_WORDS;
+    this.unitLength += (this.entries - entries) * length;
+    return this.entries - entries;
   }
 
   add(start, end) {

@@ -38,22 +38,17 @@ export class PictureAssembler {
     this.heldFrom = -1;
   }
 
-  take(index, position, start, end, header, timestamp) {
-    const { next } = this;
-    // Nearly every packet is the next fragment from the middle of a unit.
-    if (
-      index === next &&
-      index > this.highest &&
-      timestamp === this.timestamp &&
-      (header & MARKER_BIT) === 0 &&
-      this.picture.addIfMiddle(start, end)
-    ) {
-      this.highest = index;
-      this.next = index + 1;
-    } else if (index >= next) this.hold(index, position, start, end, header, timestamp);
+  /** Nearly every packet is the next fragment from the middle of a unit, and comes this way. */
+  takeFollowers(index, start, end, count) {
+    if (index !== this.next) return 0;
+    const taken = this.picture.addMiddles(start, end, count);
+    this.next += taken;
+    this.highest += taken;
+    return taken;
   }
 
-  hold(index, position, start, end, header, timestamp) {
+  take(index, position, start, end, header, timestamp) {
+    if (index < this.next) return;
     const inTurn = this.aligned && index === this.next && !this.complete;
     if (!inTurn && this.picture.startsKey(start, end)) this.restartAt(index, true);
     else if (this.aligned && index - this.first >= WINDOW) this.abandon();

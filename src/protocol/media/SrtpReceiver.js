@@ -2,8 +2,16 @@ import * as layout from "./ring.js";
 import * as keys from "./srtpKeys.js";
 import { SrtpSource } from "./SrtpSource.js";
 
-const { EXTENSION_BIT, JOB_WORDS, PADDING_BIT, POSITION_MASK, slotSizeOf, swapBytes, wordsOf } =
-  layout;
+const {
+  EXTENSION_BIT,
+  JOB_WORDS,
+  MARKER_BIT,
+  PADDING_BIT,
+  POSITION_MASK,
+  slotSizeOf,
+  swapBytes,
+  wordsOf,
+} = layout;
 const { deriveKeys, RTP_LABEL, TAG_BYTES } = keys;
 
 const HEADER_BYTES = 12;
@@ -13,22 +21,29 @@ const ROLLOVERS_AHEAD = 4;
 // Work outside the batch call is slow, so a flood of forgeries gets only this much of it.
 const SEARCHES_PER_BATCH = 4;
 const CONTROL_PER_BATCH = 8;
+// What a Mac's video has inside a picture: version 2, an extension, and no padding, CSRC or marker.
+const RUN_BITS = MARKER_BIT | 0xff;
+const RUN_HEADER = 0x80 | EXTENSION_BIT;
 
 const extensionSize = (word) => 4 + (swapBytes(word) & 0xffff) * 4;
 
-/** A sequence number stands for the first index from this one on that ends in it. */
-const earliestIndex = (source) => Math.max(0, (source?.highest ?? 0) - 32768);
+const sequenceOf = (header) => ((header >> 8) & 0xff00) | (header >>> 24);
 
-const rolloverOf = (earliest, sequence) =>
-  Math.floor(earliest / 65536) + (sequence < earliest % 65536 ? 1 : 0);
+/** The rollover count that puts a sequence number nearest to the source's highest index. */
+function rolloverOf(source, sequence) {
+  const earliest = source?.highest > 32768 ? source.highest - 32768 : 0;
+  const earliestSequence = earliest % 65536;
+  return (earliest - earliestSequence) / 65536 + (sequence < earliestSequence ? 1 : 0);
+}
 
 /**
  * Turns the ring's datagrams into authenticated, decrypted packets, each delivered once to
  * `consumer.take(source, index, position, start, end, header, timestamp)`. `start` and `end` bound
  * the payload in the ring, and `header` is the first word as it lies in memory.
  *
- * The two loops run for every packet, in an interpreter. They allocate nothing, and work out again
- * only what differs from the packet before.
+ * This runs in an interpreter, so it allocates nothing and works by runs: a packet, and followers in
+ * the next slots that differ from it only by counting on. After the first, a consumer that has
+ * `takeFollowers(index, start, end, count)` is offered the rest at once, and says how many it took.
  */
 export class SrtpReceiver {
   constructor(flow, crypto, master) {
@@ -42,6 +57,8 @@ export class SrtpReceiver {
     this.words = wordsOf(flow);
     this.slotWords = slotSizeOf(flow) / 4;
     this.slotMask = flow.lengths.length - 1;
+    // By the number of its first job, where each run of a batch ends.
+    this.runEnds = new Int32Array(flow.lengths.length);
     this.sources = new Map();
     this.consumer = null;
     this.controlSlots = [];
@@ -63,51 +80,76 @@ export class SrtpReceiver {
   }
 
   writeJobs(from, count) {
-    const { words, slotWords, slotMask, salt0, salt3 } = this;
+    const { words, slotWords, slotMask } = this;
     const { lengths, jobs } = this.flow;
     let job = 0;
-    let ssrcWord = null;
-    let extensionWord = null;
-    let extensionBytes = 0;
-    let iv1 = 0;
-    let earliestSequence = 0;
-    let earliestRollover = 0;
     for (let position = from, end = from + count; position < end; position++) {
       const slot = position & slotMask;
-      const base = slot * slotWords;
-      const header = words[base];
-      let offset = HEADER_BYTES;
-      if ((header & 0x60df) === 0x6090) {
-        // What a Mac's video has: version 2, an extension, no CSRC and a dynamic payload type.
-        if (words[base + 3] !== extensionWord) {
-          extensionWord = words[base + 3];
-          extensionBytes = extensionSize(extensionWord);
-        }
-        offset += extensionBytes;
-      } else {
-        offset = this.payloadOffset(header, slot);
-      }
+      const header = words[slot * slotWords];
+      const offset = this.payloadOffset(header, slot);
       if (offset + TAG_BYTES > lengths[slot]) continue;
 
-      if (words[base + 2] !== ssrcWord) {
-        ssrcWord = words[base + 2];
-        iv1 = this.salt1 ^ swapBytes(ssrcWord);
-        const earliest = earliestIndex(this.sources.get(ssrcWord));
-        earliestSequence = earliest % 65536;
-        earliestRollover = rolloverOf(earliest, earliestSequence);
-      }
-      const sequence = ((header >> 8) & 0xff00) | (header >>> 24);
-      const rollover = sequence < earliestSequence ? earliestRollover + 1 : earliestRollover;
+      const ssrcWord = words[slot * slotWords + 2];
+      const sequence = sequenceOf(header);
+      const rollover = rolloverOf(this.sources.get(ssrcWord), sequence);
       jobs[job] = slot;
       jobs[job + 1] = offset;
       jobs[job + 2] = rollover;
-      jobs[job + 4] = salt0;
-      jobs[job + 5] = iv1;
+      jobs[job + 4] = this.salt0;
+      jobs[job + 5] = this.salt1 ^ swapBytes(ssrcWord);
       jobs[job + 6] = this.salt2 ^ rollover;
-      jobs[job + 7] = salt3 ^ (sequence << 16);
-      job += JOB_WORDS;
+      jobs[job + 7] = this.salt3 ^ (sequence << 16);
+      const followers = this.countFollowers(slot, end - position - 1);
+      job = this.writeRun(job, followers, slot, sequence);
+      position += followers;
     }
     return job / JOB_WORDS;
+  }
+
+  /** How many of the next `most` packets differ from this one only by counting on. */
+  countFollowers(first, most) {
+    const { words, slotWords } = this;
+    const { lengths } = this.flow;
+    let base = first * slotWords;
+    const header = words[base];
+    if ((header & RUN_BITS) !== RUN_HEADER) return 0;
+    const kind = header & 0xffff;
+    const timestampWord = words[base + 1];
+    const ssrcWord = words[base + 2];
+    const extensionWord = words[base + 3];
+    const length = lengths[first];
+    let sequence = sequenceOf(header) + 1;
+    let slot = first + 1;
+    for (const end = slot + Math.min(most, 65536 - sequence); slot < end; slot++, sequence++) {
+      base += slotWords;
+      // Beyond the ring's last slot there is no length, so a run ends there too.
+      if (
+        lengths[slot] !== length ||
+        words[base] !== (kind | ((sequence & 0xff00) << 8) | (sequence << 24)) ||
+        words[base + 1] !== timestampWord ||
+        words[base + 2] !== ssrcWord ||
+        words[base + 3] !== extensionWord
+      ) {
+        break;
+      }
+    }
+    return slot - first - 1;
+  }
+
+  /** Gives the followers copies of the first job, and returns where the run ends. */
+  writeRun(first, followers, slot, sequence) {
+    const { salt3 } = this;
+    const { jobs } = this.flow;
+    const end = first + (followers + 1) * JOB_WORDS;
+    for (let filled = first + JOB_WORDS; filled < end; filled += filled - first) {
+      jobs.copyWithin(filled, first, first + Math.min(filled - first, end - filled));
+    }
+    for (let job = first + JOB_WORDS; job < end; job += JOB_WORDS) {
+      jobs[job] = ++slot;
+      jobs[job + 7] = salt3 ^ (++sequence << 16);
+    }
+    this.runEnds[first / JOB_WORDS] = end;
+    return end;
   }
 
   /** For any header. Infinity if the datagram is not RTP. */
@@ -127,22 +169,21 @@ export class SrtpReceiver {
     const { ring, lengths, jobs } = this.flow;
     let lastSlot = -1;
     let bytes = 0;
-    let ssrcWord = null;
-    let source;
+    let runEnd = 0;
     // The consumer's listeners may stop the stream in mid-batch.
     for (
       let job = 0, last = jobCount * JOB_WORDS;
       job < last && this.consumer === consumer;
       job += JOB_WORDS
     ) {
+      const opensRun = job === runEnd;
+      if (opensRun) runEnd = this.runEnds[job / JOB_WORDS];
       const slot = jobs[job];
       const base = slot * slotWords;
       const header = words[base];
-      const sequence = ((header >> 8) & 0xff00) | (header >>> 24);
-      if (words[base + 2] !== ssrcWord) {
-        ssrcWord = words[base + 2];
-        source = this.sources.get(ssrcWord);
-      }
+      const sequence = sequenceOf(header);
+      const ssrcWord = words[base + 2];
+      let source = this.sources.get(ssrcWord);
       const rollover = jobs[job + 3] === 1 ? jobs[job + 2] : this.search(job, source, sequence);
       if (rollover < 0) continue;
 
@@ -162,6 +203,18 @@ export class SrtpReceiver {
       lastSlot = slot;
       const position = (from + ((slot - from) & slotMask)) & POSITION_MASK;
       consumer.take(source, index, position, start, end, header, words[base + 1]);
+
+      // A run is offered once, or a batch could take quadratic time.
+      if (!opensRun || index !== source.highest || this.consumer !== consumer) continue;
+      let good = job + JOB_WORDS;
+      while (good < runEnd && jobs[good + 3] === 1) good += JOB_WORDS;
+      const followers = (good - job) / JOB_WORDS - 1;
+      if (followers === 0 || jobs[job + JOB_WORDS + 2] !== rollover) continue;
+      const taken = consumer.takeFollowers?.(index + 1, start, end, followers) ?? 0;
+      source.admitNext(taken);
+      job += taken * JOB_WORDS;
+      bytes += taken * length;
+      lastSlot += taken;
     }
     this.bytes += bytes;
     return lastSlot;
@@ -173,7 +226,7 @@ export class SrtpReceiver {
    */
   search(job, source, sequence) {
     const tried = this.flow.jobs[job + 2];
-    const nearest = rolloverOf(earliestIndex(source), sequence);
+    const nearest = rolloverOf(source, sequence);
     if (nearest !== tried) return this.retry(job, nearest) ? nearest : -1;
     if (this.searchesLeft-- <= 0) return -1;
     for (let rollover = tried + 1; rollover <= tried + ROLLOVERS_AHEAD; rollover++) {

@@ -28,4 +28,12 @@ export class SrtpSource {
     this.received++;
     return true;
   }
+
+  /** Records the `count` packets that follow the highest. */
+  admitNext(count) {
+    const { seen, highest } = this;
+    for (let index = highest + count; index > highest; index--) seen[index & CELL_MASK] = index;
+    this.highest = highest + count;
+    this.received += count;
+  }
 }

@@ -23,6 +23,8 @@ export class VideoIntake {
     this.payloadType = -1;
     this.timestampWord = null;
     this.newestIndex = -1;
+    // Whether the last packet was video of the picture that is being assembled.
+    this.tookLast = false;
     this.unalignedSince = Infinity;
     this.holeIndex = -1;
     this.holeSince = 0;
@@ -44,6 +46,7 @@ export class VideoIntake {
 
   take(source, index, position, start, end, header, timestampWord) {
     const payloadType = (header >> 8) & 127;
+    this.tookLast = false;
     if (source !== this.source || payloadType !== this.payloadType) {
       const isVideo = this.codec.payloadTypes.includes(payloadType);
       if (isVideo && source.rank > (this.source?.rank ?? -1)) this.follow(source, position);
@@ -55,6 +58,11 @@ export class VideoIntake {
       this.notePicture(index, position, start, end, timestampWord);
     }
     this.assembler.take(index, position, start, end, header, timestampWord);
+    this.tookLast = start < end && timestampWord === this.assembler.timestamp;
+  }
+
+  takeFollowers(index, start, end, count) {
+    return this.tookLast ? this.assembler.takeFollowers(index, start, end, count) : 0;
   }
 
   takeSenderReport({ ssrc, packetCount }, at) {
