@@ -2,6 +2,13 @@ import { WINDOW } from "./ring.js";
 
 const CELL_MASK = WINDOW - 1;
 
+/** The rollover count that puts a sequence number nearest to a source's highest index, if any. */
+export function rolloverOf(source, sequence) {
+  const earliest = source?.highest > 32768 ? source.highest - 32768 : 0;
+  const earliestSequence = earliest % 65536;
+  return (earliest - earliestSequence) / 65536 + (sequence < earliestSequence ? 1 : 0);
+}
+
 /** What is known of one SSRC. Only authenticated packets ever change it. */
 export class SrtpSource {
   /** `rank` is the order in which sources first appeared. */

@@ -27,3 +27,5 @@ export const swapBytes = (word) =>
 export const PADDING_BIT = 0x20;
 export const EXTENSION_BIT = 0x10;
 export const MARKER_BIT = 0x8000;
+
+export const sequenceOf = (header) => ((header >> 8) & 0xff00) | (header >>> 24);
