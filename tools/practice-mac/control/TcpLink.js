@@ -1,5 +1,6 @@
 import { Timer } from "../../../src/utils/clock.js";
-import { plainAddress } from "../../node-port/addresses.js";
+
+const plainAddress = (address) => address?.replace(/^::ffff:/, "");
 
 /** A viewer's socket, and what the network does to it: splitting, cutting and silence. */
 export class TcpLink {
