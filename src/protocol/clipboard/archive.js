@@ -26,12 +26,13 @@ async function encodeText(text, pace) {
 async function decodeText(bytes, encoding, pace) {
   const hasLittleEndianMark = encoding !== "utf-8" && bytes[0] === 0xff && bytes[1] === 0xfe;
   const decoder = new TextDecoder(hasLittleEndianMark ? "utf-16le" : encoding);
-  let text = "";
+  const parts = [];
   for (let at = 0; at < bytes.length; at += TEXT_STEP) {
-    text += decoder.decode(bytes.subarray(at, at + TEXT_STEP), { stream: true });
+    parts.push(decoder.decode(bytes.subarray(at, at + TEXT_STEP), { stream: true }));
     await pace();
   }
-  return text + decoder.decode();
+  // One copy, which cannot be sliced. Appending would have Hermes make several.
+  return [...parts, decoder.decode()].join("");
 }
 
 /** One item with one flavour, as parts that are never joined. */
