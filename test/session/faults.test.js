@@ -74,6 +74,7 @@ const SURVIVED = [
   { captureNotPermitted: true, noGestures: true, noAudio: true },
   { noMarker: true, longExtension: true, wrapNumbers: true },
   { tcpChunk: 1, recordBytes: 3 },
+  { tcpSplitAt: 700, audioDriftPpm: 5000 },
   { reorder: 0.2, duplicate: 0.2, forge: 0.2 },
   { tailLoss: 1 },
   { reportTimeoutMs: 30_000 },
