@@ -131,6 +131,25 @@ test("indexes go on past 32 bits", () => {
   }
 });
 
+test("packets of two sources are decrypted in any mix", async () => {
+  const batches = fc.array(fc.array(fc.tuple(fc.nat(1), fc.nat(300)), { maxLength: 40 }));
+  await fc.assert(
+    fc.property(batches, (shapes) => {
+      const read = openReceiver();
+      const senders = [1, 2].map((ssrc) => new RtpSender(MASTER, { ssrc, index: 65_500 }));
+      for (const shape of shapes) {
+        const payloads = shape.map(([, length], at) => Buffer.alloc(length, at));
+        const taken = read(...shape.map(([who], at) => senders[who].packet(payloads[at])));
+        assert.deepEqual(
+          taken.map(({ rtp }) => rtp.slice(24)),
+          payloads.map(toHex),
+        );
+      }
+    }),
+    { seed: 6, numRuns: 60 },
+  );
+});
+
 test("the number of sources is bounded", () => {
   assert.equal(openReceiver()(...Array.from({ length: 40 }, (_, n) => packetAt(1, n))).length, 16);
 });

@@ -28,6 +28,8 @@ export class BatchCipher {
   #innerViews = [];
   #outer;
   #counters;
+  // From here on, every counter block begins with the same three words.
+  #sameFrom = 0;
 
   constructor(flow, aesKey, hmacKey) {
     this.#flow = flow;
@@ -87,19 +89,29 @@ export class BatchCipher {
     return difference === 0;
   }
 
-  /** SRTP counts blocks in the last 16 bits of the IV, so nothing carries out of its last word. */
+  /**
+   * SRTP counts blocks in the last 16 bits of the IV, so nothing carries out of its last word. The
+   * other three change only with the source or the rollover, so they are left in place.
+   */
   #writeCounters(job, length, from) {
     const { jobs } = this.#flow;
     const counters = this.#counters;
     const word0 = swapBytes(jobs[job + 4]);
     const word1 = swapBytes(jobs[job + 5]);
     const word2 = swapBytes(jobs[job + 6]);
+    const isInPlace =
+      from >= this.#sameFrom &&
+      counters[from] === word0 &&
+      counters[from + 1] === word1 &&
+      counters[from + 2] === word2;
+    if (!isInPlace) {
+      const block = new Uint8Array(Int32Array.of(word0, word1, word2, 0).buffer);
+      Buffer.from(counters.buffer).fill(block, 4 * from);
+      this.#sameFrom = from;
+    }
     const end = from + ((length + 15) >> 4) * 4;
-    for (let at = from, count = jobs[job + 7]; at < end; at += 4, count = (count + 1) | 0) {
-      counters[at] = word0;
-      counters[at + 1] = word1;
-      counters[at + 2] = word2;
-      counters[at + 3] = swapBytes(count);
+    for (let at = from + 3, count = jobs[job + 7]; at < end; at += 4, count = (count + 1) | 0) {
+      counters[at] = swapBytes(count);
     }
     return end;
   }
@@ -107,9 +119,14 @@ export class BatchCipher {
   #applyStream(start, length, stream, streamWords, firstWord) {
     const { ring } = this.#flow;
     const words = this.#words;
-    const wholeWords = start % 4 === 0 ? length >> 2 : 0;
+    const wholeWords = start % 4 === 0 ? (length >> 4) * 4 : 0;
     const base = start >> 2;
-    for (let at = 0; at < wholeWords; at++) words[base + at] ^= streamWords[firstWord + at];
+    for (let to = base, from = firstWord; to < base + wholeWords; to += 4, from += 4) {
+      words[to] ^= streamWords[from];
+      words[to + 1] ^= streamWords[from + 1];
+      words[to + 2] ^= streamWords[from + 2];
+      words[to + 3] ^= streamWords[from + 3];
+    }
     for (let at = wholeWords * 4; at < length; at++) ring[start + at] ^= stream[firstWord * 4 + at];
   }
 }
