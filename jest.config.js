@@ -26,6 +26,8 @@ const DEVICE_ENTRIES = "<rootDir>/test/device/**/*.test.jsx";
 
 export default {
   testTimeout: 60_000,
+  // The default leaves a core idle, which on two is half the machine.
+  maxWorkers: "100%",
   projects: [
     project("ios", ["<rootDir>/test/app/**/*.test.jsx", DEVICE_ENTRIES]),
     project("android", [DEVICE_ENTRIES]),

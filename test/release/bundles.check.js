@@ -3,7 +3,7 @@ import { globSync, readFileSync } from "node:fs";
 import path from "node:path";
 import test from "node:test";
 import { ROOT } from "../../tools/launcher/programs.js";
-import { EXPO, EXPO_OFFLINE } from "../../tools/launcher/webExport.js";
+import { EXPO_EXPORT, EXPO_OFFLINE } from "../../tools/launcher/webExport.js";
 import { runCommand } from "../support/command.js";
 import { scratchFolder } from "../support/scratch.js";
 
@@ -23,7 +23,7 @@ test("the app bundles for every platform, without tools, tests or FFmpeg", async
   const output = scratchFolder(t);
   const { status, stdout, stderr } = await runCommand(
     t,
-    [process.execPath, EXPO, "export", "--platform", "all", "--source-maps", "--output-dir", output]
+    [process.execPath, ...EXPO_EXPORT, "--platform", "all", "--source-maps", "--output-dir", output]
       // Hermes's compiler is not built for Linux on Arm.
       .concat(process.platform === "linux" && process.arch !== "x64" ? "--no-bytecode" : []),
     { cwd: ROOT, env: EXPO_OFFLINE },

@@ -1,11 +1,10 @@
-import os from "node:os";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { ensureChromium } from "./chromium.js";
 import { listFiles } from "./files.js";
 import { ensureNode } from "./node.js";
 import { ensurePackages, isCheckout } from "./packages.js";
-import { ROOT, Stop, packageScript, run } from "./programs.js";
+import { CORES, ROOT, Stop, packageScript, run } from "./programs.js";
 import { EXPO, ensureWebExport } from "./webExport.js";
 
 const USAGE = `Usage: remote-mac-screen-viewer [COMMAND] [OPTIONS]
@@ -64,16 +63,14 @@ const TOOLS = {
 };
 
 const DEVELOPMENT = {
-  test(node) {
-    const cores = os.availableParallelism?.() ?? 1;
-    return runStages({
-      "Node tests": () => nodeTests(node, "test", cores),
+  test: (node) =>
+    runStages({
+      "Node tests": () => nodeTests(node, "test", CORES),
       "Jest tests": () => inProject(node, packageScript("jest/bin/jest.js")),
       // Each browser test keeps a browser and an encoder busy.
       "browser tests": async () =>
-        (await prepareBrowser(node)) && nodeTests(node, "e2e", Math.ceil(cores / 2)),
-    });
-  },
+        (await prepareBrowser(node)) && nodeTests(node, "e2e", Math.ceil(CORES / 2)),
+    }),
   "test:native": (node, args) => inProject(node, "test/native/run.js", ...args),
   "test:bundles": (node) => inProject(node, "--test", "test/release/bundles.check.js"),
   "test:install": (node) => inProject(node, "--test", "test/release/install.check.js"),

@@ -1,9 +1,12 @@
 import { spawn } from "node:child_process";
 import { accessSync, constants } from "node:fs";
+import os from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = path.resolve(path.dirname(fileURLToPath(import.meta.url)), "../..");
+
+export const CORES = os.availableParallelism?.() ?? 1;
 
 export const SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 

@@ -3,10 +3,12 @@ import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { listFiles } from "./files.js";
 import { isCheckout } from "./packages.js";
-import { ROOT, packageScript, setUp } from "./programs.js";
+import { CORES, ROOT, packageScript, setUp } from "./programs.js";
 
 export const WEB_DIRECTORY = path.join(ROOT, "dist/web");
 export const EXPO = packageScript("expo/bin/cli");
+// Left to itself, Metro uses one core of two.
+export const EXPO_EXPORT = [EXPO, "export", "--max-workers", String(CORES)];
 export const EXPO_OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 const STAMP = path.join(ROOT, "dist/web.sources");
@@ -37,7 +39,7 @@ export async function ensureWebExport(node) {
   const built = existsSync(STAMP) && existsSync(path.join(WEB_DIRECTORY, "index.html"));
   if (built && readFileSync(STAMP, "utf8") === sources) return;
   rmSync(STAMP, { force: true });
-  const args = [EXPO, "export", "--platform", "web", "--output-dir", WEB_DIRECTORY];
+  const args = [...EXPO_EXPORT, "--platform", "web", "--output-dir", WEB_DIRECTORY];
   await setUp("Building the browser app", node, args, EXPO_OFFLINE);
   writeFileSync(STAMP, sources);
 }
